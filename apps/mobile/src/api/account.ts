@@ -1,0 +1,55 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import { getSession, useAccountId } from '../stores/session';
+import { apiClient } from './client';
+import { queryClient, queryPersister, setPersistedQueryData } from './queryClient';
+import type { components } from './schema';
+import type { Account, Quota } from './types';
+
+type AccountChanges = components['schemas']['PatchedAccountRequest'];
+
+export function getAccountKey(accountId: string): QueryKey {
+  return [accountId, 'account'];
+}
+
+async function fetchAccount(): Promise<Account> {
+  const response = await apiClient.get<Account>('/account');
+  return response.data;
+}
+
+export function useAccount(): UseQueryResult<Account> {
+  return useQuery({
+    queryKey: getAccountKey(useAccountId()),
+    queryFn: fetchAccount,
+    persister: queryPersister.persisterFn,
+  });
+}
+
+/** Return how many calls of `quota` are left today, or undefined while the account loads. */
+export function useRemainingQuota(quota: Quota): number | undefined {
+  const { data: account } = useAccount();
+  if (!account) return undefined;
+  const hasUsageReset = Date.parse(account.resetsAt) <= new Date().getTime();
+  return Math.max(0, account.limits[quota] - (hasUsageReset ? 0 : account.usage[quota]));
+}
+
+export function getCachedAccount(): Account | undefined {
+  return queryClient.getQueryData(getAccountKey(getSession().accountId));
+}
+
+export function storeAccount(account: Account): Promise<void> {
+  return setPersistedQueryData(getAccountKey(account.id), () => account);
+}
+
+export function invalidateAccount(accountId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getAccountKey(accountId) });
+}
+
+export async function updateAccount(changes: AccountChanges): Promise<void> {
+  const response = await apiClient.patch<Account>('/account', changes);
+  await storeAccount(response.data);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete('/account');
+}

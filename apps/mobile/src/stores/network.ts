@@ -1,0 +1,30 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { API_URL } from '../api/config';
+
+/** Feed the device's connectivity and foreground state to `onlineManager` and `focusManager`. */
+export function subscribeToDeviceState(): () => void {
+  // NetInfo probes a Google URL by default. Any response from the server proves a connection.
+  NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityTest: async () => true });
+  const removeNetInfoListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
+  );
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    removeNetInfoListener();
+    appStateSubscription.remove();
+  };
+}
+
+function subscribeToConnectivity(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+}

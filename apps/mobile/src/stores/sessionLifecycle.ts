@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+
+import { storeAccount } from '../api/account';
+import { fetchTokenAccount, revokeRefreshToken } from '../api/auth';
+import { queryClient } from '../api/queryClient';
+import type { SessionTokens } from '../api/types';
+import { usePorts, type Ports } from '../ports';
+import { setActiveProfileId } from './activeProfile';
+import { getSession, useSessionStore, type Session } from './session';
+
+type SecureStorage = Ports['secureStorage'];
+
+export const SESSION_KEY = 'wordglass.v1.session';
+
+export async function startSession(storage: SecureStorage, tokens: SessionTokens): Promise<void> {
+  const account = await fetchTokenAccount(tokens);
+  const session: Session = { accountId: account.id, refreshToken: tokens.refreshToken };
+  await storeAccount(account);
+  await setActiveProfileId(account.id, null);
+  await storage.setItem(SESSION_KEY, JSON.stringify(session));
+  useSessionStore.setState({ session, accessToken: tokens.accessToken });
+}
+
+/** Sign out. The account's local data stays, since scene photos exist nowhere else. */
+export function endSession(): void {
+  // Offline, the token cannot be revoked; it is still removed from the phone.
+  revokeRefreshToken(getSession().refreshToken).catch(() => undefined);
+  useSessionStore.setState({ session: null, accessToken: null });
+}
+
+async function readSession(storage: SecureStorage): Promise<Session | null> {
+  try {
+    const json = await storage.getItem(SESSION_KEY);
+    return json ? (JSON.parse(json) as Session) : null;
+  } catch {
+    // The keystore loses its keys when a phone is restored; signing in again replaces the entry.
+    return null;
+  }
+}
+
+/** Restore the session at launch, and remove it from secure storage when it ends. */
+export function useStoredSession(): Session | null | undefined {
+  const { secureStorage } = usePorts();
+  useEffect(() => {
+    void readSession(secureStorage).then((session) => useSessionStore.setState({ session }));
+    return useSessionStore.subscribe((state, previousState) => {
+      if (state.session || !previousState.session) return;
+      queryClient.clear();
+      void secureStorage.deleteItem(SESSION_KEY);
+    });
+  }, [secureStorage]);
+  return useSessionStore((state) => state.session);
+}
