@@ -1,0 +1,6 @@
+/** Encrypted storage for small values. A key may contain letters, digits, ".", "-" and "_". */
+export type SecureStorage = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+};
