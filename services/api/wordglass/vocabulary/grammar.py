@@ -1,0 +1,24 @@
+from enum import StrEnum
+
+
+class PartOfSpeech(StrEnum):
+    NOUN = "noun"
+    VERB = "verb"
+    ADJECTIVE = "adjective"
+    ADVERB = "adverb"
+    PRONOUN = "pronoun"
+    PREPOSITION = "preposition"
+    CONJUNCTION = "conjunction"
+    DETERMINER = "determiner"
+    NUMERAL = "numeral"
+    INTERJECTION = "interjection"
+    PARTICLE = "particle"
+    NAME = "name"
+    PHRASE = "phrase"
+
+
+class Gender(StrEnum):
+    MASCULINE = "masculine"
+    FEMININE = "feminine"
+    NEUTER = "neuter"
+    COMMON = "common"
