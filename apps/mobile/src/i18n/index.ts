@@ -1,0 +1,9 @@
+export {
+  formatDate,
+  formatFutureDay,
+  formatNumber,
+  formatPastDay,
+  formatResetTime,
+} from './format';
+export { getDeviceLanguage, getInterfaceLanguage, i18n, setInterfaceLanguage } from './instance';
+export { isLanguage, LANGUAGES, NATIVE_LANGUAGE_NAMES } from './languages';
