@@ -1,5 +1,9 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNavigationContainerRef,
+  useRoute,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
 
 import type { SyncedWord, WordEntry } from './api/types';
 import type { Box, Language } from './text/types';
@@ -50,10 +54,10 @@ export type RootStackParamList = PromptParamList & {
   Tutor: { sceneId: string };
 };
 
-export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
-  RootStackParamList,
-  Name
->;
+/** Return the params of the enclosing route, which the caller names. */
+export function useRouteParams<Name extends keyof RootStackParamList>(): RootStackParamList[Name] {
+  return useRoute<RouteProp<RootStackParamList, Name>>().params as RootStackParamList[Name];
+}
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook

@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryClient } from './api/queryClient';
+import './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { PortsProvider, type Ports } from './ports';
+import { subscribeToDeviceState } from './stores/network';
+import { fontAssets, ThemeProvider } from './theme';
+
+export function App({ ports }: { ports: Ports }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  useEffect(() => subscribeToDeviceState(), []);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PortsProvider ports={ports}>
+            <QueryClientProvider client={queryClient}>
+              <ThemeProvider>
+                <StatusBar style="auto" />
+                <RootNavigator />
+              </ThemeProvider>
+            </QueryClientProvider>
+          </PortsProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

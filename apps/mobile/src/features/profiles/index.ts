@@ -1,0 +1,6 @@
+export function ProfilePickerScreen(): null {
+  return null;
+}
+export function ProfileFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function SettingsScreen(): null {
+  return null;
+}
+export function AiConsentScreen(): null {
+  return null;
+}

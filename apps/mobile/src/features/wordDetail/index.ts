@@ -1,0 +1,6 @@
+export function WordDetailScreen(): null {
+  return null;
+}
+export function TermEditorScreen(): null {
+  return null;
+}

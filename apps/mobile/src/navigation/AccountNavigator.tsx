@@ -1,0 +1,60 @@
+import { useProfiles } from '../api/profiles';
+import type { Profile } from '../api/types';
+import { PlansScreen } from '../features/plans';
+import { PracticeScreen } from '../features/practice';
+import { ProfileFormScreen, ProfilePickerScreen } from '../features/profiles';
+import { ReportScreen } from '../features/report';
+import { SceneScreen } from '../features/scenes';
+import { AiConsentScreen } from '../features/settings';
+import { TutorScreen } from '../features/tutor';
+import { TermEditorScreen, WordDetailScreen } from '../features/wordDetail';
+import type { RootStackParamList } from '../routes';
+import { ActiveProfileContext, isAdult, useActiveProfileId } from '../stores/activeProfile';
+import { useTimeZoneSync } from '../stores/timeZone';
+import { HomeTabs } from './HomeTabs';
+import { RootStack, SHEET_OPTIONS, Stack } from './RootStack';
+
+function getInitialRouteName(
+  activeProfile: Profile | null,
+  profiles: Profile[] | undefined,
+): keyof RootStackParamList {
+  if (activeProfile) return 'Home';
+  return profiles?.length === 0 ? 'ProfileForm' : 'ProfilePicker';
+}
+
+export function AccountNavigator() {
+  const { data: profiles, isFetched } = useProfiles();
+  const activeProfileId = useActiveProfileId();
+  useTimeZoneSync();
+  if (activeProfileId === undefined || (!profiles && !isFetched)) return null;
+
+  const profile = profiles?.find(({ id }) => id === activeProfileId) ?? null;
+  return (
+    <ActiveProfileContext value={profile}>
+      {/* The key discards every screen of the previous profile. */}
+      <RootStack key={profile?.id} initialRouteName={getInitialRouteName(profile, profiles)}>
+        <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+        <Stack.Screen name="Plans" component={PlansScreen} />
+        <Stack.Screen name="AiConsent" component={AiConsentScreen} options={SHEET_OPTIONS} />
+        {profile && (
+          <>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="Practice" component={PracticeScreen} />
+            <Stack.Group screenOptions={SHEET_OPTIONS}>
+              <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+              <Stack.Screen name="TermEditor" component={TermEditorScreen} />
+              <Stack.Screen name="Report" component={ReportScreen} />
+            </Stack.Group>
+          </>
+        )}
+        {profile && isAdult(profile) && (
+          <>
+            <Stack.Screen name="Scene" component={SceneScreen} />
+            <Stack.Screen name="Tutor" component={TutorScreen} />
+          </>
+        )}
+      </RootStack>
+    </ActiveProfileContext>
+  );
+}

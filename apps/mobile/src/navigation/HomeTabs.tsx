@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { LibraryScreen } from '../features/library';
+import { LookupScreen } from '../features/lookup';
+import { ScanScreen } from '../features/scan';
+import { SceneCaptureScreen } from '../features/scenes';
+import { SettingsScreen } from '../features/settings';
+import type { TabParamList } from '../routes';
+import { isAdult, useActiveProfile } from '../stores/activeProfile';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function HomeTabs() {
+  const hasScenes = isAdult(useActiveProfile());
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Scan" component={ScanScreen} />
+      <Tabs.Screen name="Lookup" component={LookupScreen} />
+      {hasScenes && <Tabs.Screen name="SceneCapture" component={SceneCaptureScreen} />}
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Account, Profile, WordEntry } from '../api/types';
+
+export const ACCOUNT_ID = '0b9a6c52-3f0e-4d0a-9a41-6d1f2c7e8a01';
+export const PROFILE_ID = '7c1d4e90-52b8-4f6c-8e37-9a0b3d5f6c02';
+export const PROFILE_SCOPE = { accountId: ACCOUNT_ID, profileId: PROFILE_ID };
+
+export function buildAccount(overrides: Partial<Account> = {}): Account {
+  return {
+    id: ACCOUNT_ID,
+    email: 'reader@example.com',
+    plan: 'free',
+    planExpiresAt: null,
+    timeZone: 'UTC',
+    limits: { lookups: 20, scenes: 3, turns: 40, suggestions: 10, images: 2 },
+    usage: { lookups: 0, scenes: 0, turns: 0, suggestions: 0, images: 0 },
+    resetsAt: '2100-01-01T00:00:00Z',
+    profileLimit: 1,
+    proLimits: { lookups: 300, scenes: 30, turns: 500, suggestions: 150, images: 30 },
+    proProfileLimit: 5,
+    aiProviderName: 'Example AI',
+    hasAiConsent: true,
+    ...overrides,
+  };
+}
+
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    id: PROFILE_ID,
+    name: 'Elif',
+    ageBand: 'adult',
+    readingLang: 'fr',
+    explainLang: 'en',
+    level: 'B1',
+    createdAt: '2027-01-01T09:00:00Z',
+    isReadOnly: false,
+    ...overrides,
+  };
+}
+
+export function buildWordEntry(overrides: Partial<WordEntry> = {}): WordEntry {
+  return {
+    term: 'mijotée',
+    lemma: 'mijoter',
+    lang: 'fr',
+    explainLang: 'en',
+    article: null,
+    gender: null,
+    partOfSpeech: 'verb',
+    ipa: 'mi.ʒɔ.te',
+    explanation: 'To cook something slowly over low heat.',
+    translation: 'to simmer',
+    examples: [
+      {
+        text: 'Laisse mijoter la soupe.',
+        wordForm: 'mijoter',
+        translation: 'Let the soup simmer.',
+      },
+      { text: 'Le ragoût mijote.', wordForm: 'mijote', translation: 'The stew is simmering.' },
+    ],
+    contextTranslation: null,
+    correctedTerm: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+import { queryClient } from '../api/queryClient';
+import { STORAGE_PREFIX } from '../storage/keys';
+import { evictStoredValues } from '../storage/storedValue';
+import { useSessionStore } from '../stores/session';
+import { apiMock, authMock } from './apiMock';
+import { ACCOUNT_ID } from './factories';
+
+// Garbage collection timers would keep the test process alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  apiMock.reset();
+  authMock.reset();
+  queryClient.clear();
+  evictStoredValues(STORAGE_PREFIX);
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  useSessionStore.setState({
+    session: { accountId: ACCOUNT_ID, refreshToken: 'refresh-token' },
+    accessToken: 'access-token',
+  });
+});
