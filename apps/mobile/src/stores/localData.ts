@@ -16,5 +16,5 @@ export async function eraseLocalData(
   evictStoredValues(ownerId);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.includes(ownerId)));
-  await files.deleteDirectory(getDirectoryPath(scope));
+  await files.delete(getDirectoryPath(scope));
 }
