@@ -27,3 +27,11 @@ export type Photos = {
   /** Deletes a temporary file. Does nothing when it is already deleted. */
   discard(uri: string): Promise<void>;
 };
+
+type Size = { width: number; height: number };
+
+/** Scales `size` down, never up, so that its longest side is at most `maxSize`. */
+export function fitWithin({ width, height }: Size, maxSize: number): Size {
+  const scale = Math.min(1, maxSize / Math.max(width, height));
+  return { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 };
+}
