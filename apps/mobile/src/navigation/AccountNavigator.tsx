@@ -1,3 +1,4 @@
+import { useEventSocket } from '../api/events';
 import { useProfiles } from '../api/profiles';
 import type { Profile } from '../api/types';
 import { PlansScreen } from '../features/plans';
@@ -26,6 +27,7 @@ export function AccountNavigator() {
   const { data: profiles, isFetched } = useProfiles();
   const activeProfileId = useActiveProfileId();
   useTimeZoneSync();
+  useEventSocket();
   if (activeProfileId === undefined || (!profiles && !isFetched)) return null;
 
   const profile = profiles?.find(({ id }) => id === activeProfileId) ?? null;
