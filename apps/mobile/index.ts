@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -13,4 +14,6 @@ function Root() {
   );
 }
 
+// The navigator hides the splash screen once the first screen is ready.
+void SplashScreen.preventAutoHideAsync();
 registerRootComponent(Root);

@@ -5,7 +5,6 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
 import './i18n';
@@ -21,7 +20,6 @@ export function App({ ports }: { ports: Ports }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
         <KeyboardProvider>
           <PortsProvider ports={ports}>
             <QueryClientProvider client={queryClient}>
@@ -32,7 +30,6 @@ export function App({ ports }: { ports: Ports }) {
             </QueryClientProvider>
           </PortsProvider>
         </KeyboardProvider>
-      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

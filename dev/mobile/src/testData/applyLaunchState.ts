@@ -1,0 +1,28 @@
+import type { SessionTokens } from '../../../../apps/mobile/src/api/types';
+import { setActiveProfileId } from '../../../../apps/mobile/src/stores/activeProfile';
+import { getSession } from '../../../../apps/mobile/src/stores/session';
+import { startSession } from '../../../../apps/mobile/src/stores/sessionLifecycle';
+import { setDevControls, type DevControls } from '../controls/devControls';
+import { secureStorage } from '../ports/secureStorage';
+import { storeScenePhoto, type ScenePhoto } from './sampleImages';
+
+/** The state that a Playwright test starts in, passed as JSON in the `launchState` parameter. */
+export type LaunchState = {
+  tokens: SessionTokens;
+  activeProfileId: string | null;
+  controls: Partial<DevControls>;
+  scenePhotos: ScenePhoto[];
+};
+
+export async function applyLaunchState(): Promise<void> {
+  const json = new URLSearchParams(location.search).get('launchState');
+  if (json === null) return;
+
+  const { tokens, activeProfileId, controls, scenePhotos } = JSON.parse(json) as LaunchState;
+  setDevControls(controls);
+  await startSession(secureStorage, tokens);
+  await setActiveProfileId(getSession().accountId, activeProfileId);
+  await Promise.all(scenePhotos.map(storeScenePhoto));
+  // A reload must behave like a restart of the app, and not apply the state again.
+  history.replaceState(null, '', '/');
+}
