@@ -20,16 +20,16 @@ export function App({ ports }: { ports: Ports }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-        <KeyboardProvider>
-          <PortsProvider ports={ports}>
-            <QueryClientProvider client={queryClient}>
-              <ThemeProvider>
-                <StatusBar style="auto" />
-                <RootNavigator />
-              </ThemeProvider>
-            </QueryClientProvider>
-          </PortsProvider>
-        </KeyboardProvider>
+      <KeyboardProvider>
+        <PortsProvider ports={ports}>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <RootNavigator />
+            </ThemeProvider>
+          </QueryClientProvider>
+        </PortsProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -10,11 +10,15 @@
   --on-primary: light-dark(#ffffff, #0b2545);
   --error: light-dark(#c62828, #feb1b1);
   color: var(--text);
-  font: 14px/20px Inter_400Regular, sans-serif;
+  font:
+    14px/20px Inter_400Regular,
+    sans-serif;
 }
 .preview h1 {
   margin: 0 0 2px;
-  font: 22px/28px Inter_700Bold, sans-serif;
+  font:
+    22px/28px Inter_700Bold,
+    sans-serif;
   letter-spacing: -0.4px;
 }
 .preview p {
@@ -93,7 +97,9 @@
 .stage fieldset button {
   padding: 6px 12px;
   border-radius: 16px;
-  font: 13px/18px Inter_500Medium, sans-serif;
+  font:
+    13px/18px Inter_500Medium,
+    sans-serif;
 }
 .stage fieldset button[aria-pressed='true'] {
   background: var(--primary);
@@ -134,7 +140,9 @@
 }
 .chooser strong {
   display: block;
-  font: 16px/22px Inter_600SemiBold, sans-serif;
+  font:
+    16px/22px Inter_600SemiBold,
+    sans-serif;
 }
 .chooser small {
   color: var(--text-secondary);

@@ -6,7 +6,12 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
-export function OptionGroup<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+export function OptionGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
   return (
     <fieldset>
       <legend>{label}</legend>

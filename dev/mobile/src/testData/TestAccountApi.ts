@@ -75,7 +75,11 @@ export class TestAccountApi {
     }
   }
 
-  async createScene(profile: Profile, photo: Blob, id: string = crypto.randomUUID()): Promise<Scene> {
+  async createScene(
+    profile: Profile,
+    photo: Blob,
+    id: string = crypto.randomUUID(),
+  ): Promise<Scene> {
     const form = new FormData();
     form.append('requestId', id);
     form.append('profileId', profile.id);

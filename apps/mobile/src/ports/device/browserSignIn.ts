@@ -27,7 +27,9 @@ export function createBrowserSignIn(redirectUri: string): BrowserSignIn {
       const { code, error } = result.params;
       const { codeVerifier } = request;
       if (result.type === 'error' || !code || !codeVerifier) {
-        throw new Error(`Authorization failed: ${result.error?.code ?? error ?? 'code is missing'}`);
+        throw new Error(
+          `Authorization failed: ${result.error?.code ?? error ?? 'code is missing'}`,
+        );
       }
       return exchangeAuthorizationCode({ code, codeVerifier, redirectUri });
     },
