@@ -1,0 +1,14 @@
+from typing import Any
+
+from djangorestframework_camel_case.parser import CamelCaseJSONParser
+from rest_framework.exceptions import ParseError
+
+
+class JsonParser(CamelCaseJSONParser):
+    """Parses camelCase JSON, and answers 400 instead of 500 to excessive nesting."""
+
+    def parse(self, *args: Any, **kwargs: Any) -> Any:
+        try:
+            return super().parse(*args, **kwargs)
+        except RecursionError:
+            raise ParseError("The JSON body is nested too deeply.") from None
