@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { exitWithMessage, type Service } from './processes';
-import { getLoopbackUrl, LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
+import { LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
 
 const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'services/api');
 
@@ -16,18 +16,6 @@ function requireServerPackages(): void {
   }
 }
 
-function buildServerEnvironment(settings: StackSettings): Record<string, string> {
-  const providerUrl = `${getLoopbackUrl(settings.providerPort)}/v1`;
-  return {
-    DJANGO_SETTINGS_MODULE: 'dev.settings',
-    DATABASE_URL: settings.databaseUrl,
-    DEV_STATE_DIRECTORY: settings.stateDirectory,
-    // Sign-in emails must reach the terminal at once.
-    PYTHONUNBUFFERED: '1',
-    ...(settings.usesFakeProvider && { AI_BASE_URL: providerUrl, AI_IMAGE_BASE_URL: providerUrl }),
-  };
-}
-
 /**
  * Creates and migrates the database, and returns the API, its worker and the stand-in provider.
  * With `networkHost`, the API listens on that address instead of loopback, without test logins.
@@ -36,7 +24,12 @@ export function prepareBackend(settings: StackSettings, networkHost?: string): S
   requireServerPackages();
   const cwd = API_DIRECTORY;
   const env = {
-    ...buildServerEnvironment(settings),
+    DJANGO_SETTINGS_MODULE: 'dev.settings',
+    DATABASE_URL: settings.databaseUrl,
+    DEV_STATE_DIRECTORY: settings.stateDirectory,
+    AI_PROVIDER_PORT: String(settings.providerPort),
+    // Sign-in emails must reach the terminal at once.
+    PYTHONUNBUFFERED: '1',
     ...(networkHost && { DEV_HOST: networkHost, TEST_LOGINS: 'false' }),
   };
 
@@ -50,14 +43,9 @@ export function prepareBackend(settings: StackSettings, networkHost?: string): S
   const address = `--host ${networkHost ?? LOOPBACK_HOST} --port ${settings.apiPort}`;
   const api = `poetry run uvicorn config.asgi:application ${address} --no-access-log`;
   const worker = 'poetry run celery --quiet -A config worker --pool=threads';
-  const provider = {
-    name: 'provider',
-    command: 'npm start --silent --workspace dev/ai-provider',
-    env: { AI_PROVIDER_PORT: String(settings.providerPort) },
-  };
   return [
     { name: 'api', command: api, cwd, env },
     { name: 'worker', command: worker, cwd, env },
-    ...(settings.usesFakeProvider ? [provider] : []),
+    { name: 'provider', command: 'npm start --silent --workspace dev/ai-provider', env },
   ];
 }

@@ -24,13 +24,12 @@ export function preparePreview(settings: StackSettings): Record<string, string> 
     const destination = path.join(PREVIEW_DIRECTORY, 'public/tesseract', path.basename(file));
     cpSync(require.resolve(file), destination);
   }
-  const providerUrl = getLoopbackUrl(settings.providerPort);
   return {
     ...EXPO_ENVIRONMENT,
     // Without this, Expo advertises the server on the network and downloads a debugger.
     EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_PUBLIC_API_URL: getLoopbackUrl(settings.apiPort),
-    EXPO_PUBLIC_FAKE_PROVIDER_URL: settings.usesFakeProvider ? providerUrl : '',
+    EXPO_PUBLIC_FAKE_PROVIDER_URL: getLoopbackUrl(settings.providerPort),
   };
 }
 

@@ -11,7 +11,6 @@ export type StackSettings = {
   databaseUrl: string;
   /** Holds sent emails, generated images and the job queue. */
   stateDirectory: string;
-  usesFakeProvider: boolean;
 };
 
 const { env } = process;
@@ -20,9 +19,8 @@ export const DEV_SETTINGS: StackSettings = {
   apiPort: Number(env.API_PORT ?? 8000),
   previewPort: Number(env.PREVIEW_PORT ?? 8081),
   providerPort: Number(env.AI_PROVIDER_PORT ?? 8001),
-  databaseUrl: env.DATABASE_URL ?? 'postgres:///wordglass',
+  databaseUrl: env.DATABASE_URL ?? 'postgres://localhost:5432/wordglass',
   stateDirectory: path.resolve(ROOT_DIRECTORY, env.DEV_STATE_DIRECTORY ?? '.dev'),
-  usesFakeProvider: !env.AI_BASE_URL,
 };
 
 /** The Playwright suite shares nothing with `npm run dev`, so both can run at once. */
@@ -32,7 +30,6 @@ export const E2E_SETTINGS: StackSettings = {
   providerPort: Number(env.E2E_AI_PROVIDER_PORT ?? 8101),
   databaseUrl: DEV_SETTINGS.databaseUrl.replace(/(\?|$)/, '_e2e$1'),
   stateDirectory: path.join(DEV_SETTINGS.stateDirectory, 'e2e'),
-  usesFakeProvider: true,
 };
 
 export function getLoopbackUrl(port: number): string {

@@ -13,6 +13,10 @@ async function main(): Promise<void> {
     E2E_PREVIEW_PORT: previewPort,
     E2E_AI_PROVIDER_PORT: providerPort,
   });
+  // The tests expect the stand-in's replies, and must never spend a real provider's credit.
+  for (const name of Object.keys(process.env)) {
+    if (name.startsWith('AI_')) delete process.env[name];
+  }
   const backend = prepareBackend(E2E_SETTINGS);
   exportProject({
     projectDirectory: PREVIEW_DIRECTORY,

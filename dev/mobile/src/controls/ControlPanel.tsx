@@ -51,7 +51,7 @@ export function ControlPanel() {
           onChange={(value) => setDevControls({ purchaseStatus: value })}
         />
       </section>
-      {process.env.EXPO_PUBLIC_FAKE_PROVIDER_URL ? <ProviderControls /> : null}
+      <ProviderControls />
     </QueryClientProvider>
   );
 }

@@ -27,7 +27,7 @@ export function ProviderControls() {
   return (
     <section>
       <OptionGroup
-        label="AI provider"
+        label="Stand-in AI provider"
         options={MODE_LABELS}
         value={response?.data.mode}
         onChange={setMode}
