@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { SnackbarHost } from './SnackbarHost';
+
+/**
+ * Draws a route's dialogs and the snackbar. Every route of the root stack has its own, because
+ * iOS presents modal routes above anything that is rendered at the app's root.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <Portal.Host>
+      {children}
+      {isFocused && <SnackbarHost />}
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,130 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { durations, sizes, spacing, useAppTheme } from '../../theme';
+import { useBottomInset, useTopInset } from '../layout/insets';
+import { SheetBackground, SheetHandle } from './SheetParts';
+
+type Props = {
+  /** The accessible name. */
+  label: string;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** `tall` keeps one height while the content changes; `content` fits the content. */
+  height?: 'content' | 'tall';
+  /** False turns off dragging to close, for a sheet that asks before it discards typed text. */
+  canDragToClose?: boolean;
+  children: ReactNode;
+};
+
+const TALL_SNAP_POINTS = ['94%'];
+const ANIMATION_CONFIG = { duration: durations.long };
+
+/** The whole content of a `transparentModal` route. Closing it goes back. */
+export function Sheet({
+  label,
+  footer,
+  height = 'content',
+  canDragToClose = true,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const topInset = useTopInset();
+  const bottomInset = useBottomInset();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  // Without dragging, the route's `usePreventRemove` must be able to keep the sheet on screen.
+  const requestClose = () => (canDragToClose ? sheetRef.current?.close() : navigation.goBack());
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={requestClose}
+      style={styles.fill}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropOpacity]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('actions.close')}
+          onPress={requestClose}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomInset}
+        style={styles.fill}
+        pointerEvents="box-none"
+      >
+        <View style={[styles.frame, { marginTop: Math.max(topInset, sizes.touchTarget) }]}>
+          <BottomSheet
+            ref={sheetRef}
+            snapPoints={height === 'tall' ? TALL_SNAP_POINTS : undefined}
+            enableDynamicSizing={height === 'content'}
+            enablePanDownToClose={canDragToClose}
+            animatedIndex={animatedIndex}
+            animationConfigs={ANIMATION_CONFIG}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            onClose={() => navigation.goBack()}
+            // By default the whole content is one "adjustable" element to a screen reader.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <View style={styles.fill}>
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, height === 'tall' && styles.tallContent]}
+              >
+                {children}
+                <View style={{ height: footer ? footerHeight : bottomInset }} />
+              </BottomSheetScrollView>
+              {footer && (
+                <View
+                  onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                  style={[
+                    styles.footer,
+                    { paddingBottom: bottomInset, backgroundColor: colors.surface },
+                  ]}
+                >
+                  {footer}
+                </View>
+              )}
+            </View>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  tallContent: { flexGrow: 1 },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+});
