@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { queryClient } from './api/queryClient';
+import { ErrorBoundary } from './components';
 import './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PortsProvider, type Ports } from './ports';
@@ -25,7 +26,9 @@ export function App({ ports }: { ports: Ports }) {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <RootNavigator />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
             </ThemeProvider>
           </QueryClientProvider>
         </PortsProvider>

@@ -7,13 +7,17 @@ import { SceneCaptureScreen } from '../features/scenes';
 import { SettingsScreen } from '../features/settings';
 import type { TabParamList } from '../routes';
 import { isAdult, useActiveProfile } from '../stores/activeProfile';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function HomeTabs() {
   const hasScenes = isAdult(useActiveProfile());
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Scan" component={ScanScreen} />
       <Tabs.Screen name="Lookup" component={LookupScreen} />
       {hasScenes && <Tabs.Screen name="SceneCapture" component={SceneCaptureScreen} />}

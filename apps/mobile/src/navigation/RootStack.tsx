@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { OverlayHost } from '../components';
 import { navigationRef, type RootStackParamList } from '../routes';
 import { useNavigationTheme } from '../theme';
 
@@ -21,7 +22,11 @@ export function RootStack({ initialRouteName, children }: Props) {
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children: screen }) => <OverlayHost>{screen}</OverlayHost>}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import { getAccountKey } from '../api/account';
 import { getProfilesKey } from '../api/profiles';
 import { queryClient } from '../api/queryClient';
 import type { Account, Profile } from '../api/types';
+import { OverlayHost } from '../components';
 import '../i18n';
 import { PortsProvider, type Ports } from '../ports';
 import { navigationRef } from '../routes';
@@ -63,7 +64,7 @@ export function renderScreen(element: ReactElement, options: Options = {}) {
               >
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="ScreenUnderTest" initialParams={params}>
-                    {() => element}
+                    {() => <OverlayHost>{element}</OverlayHost>}
                   </Stack.Screen>
                 </Stack.Navigator>
               </NavigationContainer>

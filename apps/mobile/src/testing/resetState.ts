@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
+import { useSnackbarStore } from '../components/overlays/snackbar';
 import { STORAGE_PREFIX } from '../storage/keys';
 import { evictStoredValues } from '../storage/storedValue';
 import { useSessionStore } from '../stores/session';
@@ -22,6 +23,7 @@ beforeEach(async () => {
   evictStoredValues(STORAGE_PREFIX);
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
+  useSnackbarStore.setState({ snackbar: null });
   useSessionStore.setState({
     session: { accountId: ACCOUNT_ID, refreshToken: 'refresh-token' },
     accessToken: 'access-token',
