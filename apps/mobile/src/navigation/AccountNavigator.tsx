@@ -11,6 +11,7 @@ import { TutorScreen } from '../features/tutor';
 import { TermEditorScreen, WordDetailScreen } from '../features/wordDetail';
 import type { RootStackParamList } from '../routes';
 import { ActiveProfileContext, isAdult, useActiveProfileId } from '../stores/activeProfile';
+import { useWordSync } from '../stores/savedWords';
 import { useTimeZoneSync } from '../stores/timeZone';
 import { HomeTabs } from './HomeTabs';
 import { RootStack, SHEET_OPTIONS, Stack } from './RootStack';
@@ -27,6 +28,7 @@ export function AccountNavigator() {
   const { data: profiles, isFetched } = useProfiles();
   const activeProfileId = useActiveProfileId();
   useTimeZoneSync();
+  useWordSync();
   useEventSocket();
   if (activeProfileId === undefined || (!profiles && !isFetched)) return null;
 

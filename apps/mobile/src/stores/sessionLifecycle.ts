@@ -6,6 +6,7 @@ import { queryClient } from '../api/queryClient';
 import type { SessionTokens } from '../api/types';
 import { usePorts, type Ports } from '../ports';
 import { setActiveProfileId } from './activeProfile';
+import { closeSavedWordsStores } from './savedWords/registry';
 import { getSession, useSessionStore, type Session } from './session';
 
 type SecureStorage = Ports['secureStorage'];
@@ -46,6 +47,7 @@ export function useStoredSession(): Session | null | undefined {
     return useSessionStore.subscribe((state, previousState) => {
       if (state.session || !previousState.session) return;
       queryClient.clear();
+      void closeSavedWordsStores();
       void secureStorage.deleteItem(SESSION_KEY);
     });
   }, [secureStorage]);

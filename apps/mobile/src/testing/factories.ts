@@ -1,4 +1,4 @@
-import type { Account, Profile, WordEntry } from '../api/types';
+import type { Account, Profile, SyncedWord, WordEntry } from '../api/types';
 
 export const ACCOUNT_ID = '0b9a6c52-3f0e-4d0a-9a41-6d1f2c7e8a01';
 export const PROFILE_ID = '7c1d4e90-52b8-4f6c-8e37-9a0b3d5f6c02';
@@ -59,6 +59,21 @@ export function buildWordEntry(overrides: Partial<WordEntry> = {}): WordEntry {
     ],
     contextTranslation: null,
     correctedTerm: null,
+    ...overrides,
+  };
+}
+
+export function buildSyncedWord(overrides: Partial<SyncedWord> = {}): SyncedWord {
+  return {
+    ...buildWordEntry(),
+    context: null,
+    sourceType: 'lookup',
+    sceneId: null,
+    sceneBox: null,
+    imageId: null,
+    reviewState: 'new',
+    nextReviewAt: '2025-01-05T09:00:00.000Z',
+    createdAt: '2025-01-05T09:00:00.000Z',
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { queryClient } from '../api/queryClient';
 import { useSnackbarStore } from '../components/overlays/snackbar';
 import { STORAGE_PREFIX } from '../storage/keys';
 import { evictStoredValues } from '../storage/storedValue';
+import { closeSavedWordsStores } from '../stores/savedWords/registry';
 import { useSessionStore } from '../stores/session';
 import { apiMock, authMock } from './apiMock';
 import { ACCOUNT_ID } from './factories';
@@ -29,3 +30,5 @@ beforeEach(async () => {
     accessToken: 'access-token',
   });
 });
+
+afterEach(() => closeSavedWordsStores());

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { syncWords } from '../../api/words';
+import type { Files } from '../../ports';
+import type { ProfileScope } from '../../storage/keys';
+import { createSavedWordsStore, type SavedWordsStore } from './createSavedWordsStore';
+
+// Two stores for one profile would overwrite each other's records.
+const openStores = new Map<string, { scope: ProfileScope; store: SavedWordsStore }>();
+
+export function findOpenStore(profileId: string): SavedWordsStore | undefined {
+  return openStores.get(profileId)?.store;
+}
+
+/** Return the profile's store. It reads nothing until one of its methods is called. */
+export function openSavedWordsStore(scope: ProfileScope, files: Files): SavedWordsStore {
+  const store =
+    findOpenStore(scope.profileId) ??
+    createSavedWordsStore({
+      scope,
+      storage: AsyncStorage,
+      sendSyncRequest: (request) => syncWords(scope.profileId, request),
+      deleteFile: (path) => files.delete(path),
+      createId: randomUUID,
+    });
+  openStores.set(scope.profileId, { scope, store });
+  return store;
+}
+
+/** Close the stores of the account or profile `ownerId` or, without it, every store. */
+export async function closeSavedWordsStores(ownerId?: string): Promise<void> {
+  const entries = [...openStores.values()].filter(
+    ({ scope }) => !ownerId || ownerId === scope.accountId || ownerId === scope.profileId,
+  );
+  entries.forEach(({ scope }) => openStores.delete(scope.profileId));
+  await Promise.all(entries.map(({ store }) => store.close()));
+}
