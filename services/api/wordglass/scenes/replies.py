@@ -2,10 +2,12 @@
 
 from typing import Self, TypedDict
 
-from pydantic import BaseModel, FiniteFloat, model_validator
+from pydantic import BaseModel, FiniteFloat, field_validator, model_validator
 
 from wordglass.vocabulary.grammar import Gender
-from wordglass.vocabulary.replies import OptionalReplyText, ReplyText, TutorMessageReply
+from wordglass.vocabulary.replies import OptionalReplyText, ReplyText, TutorMessageReply, validate_entry_size
+
+MAX_OBJECT_EXAMPLE_COUNT = 2
 
 
 class AnalyseInput(TypedDict):
@@ -39,6 +41,16 @@ class ObjectReply(BaseModel):
     explanation: ReplyText
     translation: OptionalReplyText
     examples: list[ObjectExampleReply]
+
+    @field_validator("examples")
+    @classmethod
+    def limit_examples(cls, examples: list[ObjectExampleReply]) -> list[ObjectExampleReply]:
+        return [example for example in examples if example.text][:MAX_OBJECT_EXAMPLE_COUNT]
+
+    @model_validator(mode="after")
+    def validate_size(self) -> Self:
+        validate_entry_size(self)
+        return self
 
 
 class AnalyseReply(BaseModel):

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from wordglass.scenes import views
+
+urlpatterns = [
+    path("scenes", views.SceneListView.as_view()),
+    path("scenes/analyse", views.SceneAnalysisView.as_view()),
+    path("scenes/<uuid:scene_id>", views.SceneView.as_view()),
+]

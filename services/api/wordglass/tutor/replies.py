@@ -4,7 +4,7 @@ from typing import Annotated, Self, TypedDict
 
 from pydantic import AfterValidator, BaseModel, model_validator
 
-from wordglass.vocabulary.replies import OptionalReplyText, ReplyText
+from wordglass.vocabulary.replies import OptionalReplyText, ReplyText, TutorMessageReply
 
 MAX_SUB_SCORE = 10
 
@@ -40,6 +40,10 @@ class OpeningReply(BaseModel):
     text: ReplyText
     translation: OptionalReplyText
     hint: OptionalReplyText
+
+    @property
+    def message(self) -> TutorMessageReply:
+        return TutorMessageReply(text=self.text, translation=self.translation, hint=self.hint)
 
     @model_validator(mode="after")
     def validate_completeness(self) -> Self:

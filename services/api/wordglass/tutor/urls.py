@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from wordglass.tutor import views
+
+urlpatterns = [
+    path("scenes/<uuid:scene_id>/conversations", views.ConversationListView.as_view()),
+    path("conversations/<uuid:conversation_id>", views.ConversationView.as_view()),
+    path("conversations/<uuid:conversation_id>/messages", views.MessageListView.as_view()),
+]

@@ -1,7 +1,7 @@
-from enum import StrEnum
+from django.db import models
 
 
-class PartOfSpeech(StrEnum):
+class PartOfSpeech(models.TextChoices):
     NOUN = "noun"
     VERB = "verb"
     ADJECTIVE = "adjective"
@@ -17,7 +17,7 @@ class PartOfSpeech(StrEnum):
     PHRASE = "phrase"
 
 
-class Gender(StrEnum):
+class Gender(models.TextChoices):
     MASCULINE = "masculine"
     FEMININE = "feminine"
     NEUTER = "neuter"

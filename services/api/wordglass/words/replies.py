@@ -2,12 +2,13 @@
 
 from typing import Self, TypedDict
 
-from pydantic import BaseModel, model_validator
+from pydantic import BaseModel, field_validator, model_validator
 
 from wordglass.vocabulary.grammar import Gender, PartOfSpeech
-from wordglass.vocabulary.replies import OptionalReplyText, ReplyText
+from wordglass.vocabulary.replies import OptionalReplyText, ReplyText, validate_entry_size
 
 MIN_EXAMPLE_COUNT = 2
+MAX_EXAMPLE_COUNT = 3
 
 
 class ExplainInput(TypedDict):
@@ -40,14 +41,20 @@ class ExplainReply(BaseModel):
     context_translation: OptionalReplyText
     examples: list[ExampleReply]
 
+    @field_validator("examples")
+    @classmethod
+    def limit_examples(cls, examples: list[ExampleReply]) -> list[ExampleReply]:
+        return [example for example in examples if example.text][:MAX_EXAMPLE_COUNT]
+
     @model_validator(mode="after")
     def validate_completeness(self) -> Self:
         if not (self.is_age_appropriate and self.is_word):
             return self
         if not (self.explanation and self.lemma):
             raise ValueError("explanation and lemma must not be blank")
-        if sum(bool(example.text) for example in self.examples) < MIN_EXAMPLE_COUNT:
+        if len(self.examples) < MIN_EXAMPLE_COUNT:
             raise ValueError(f"examples must have at least {MIN_EXAMPLE_COUNT} items")
+        validate_entry_size(self)
         return self
 
 
