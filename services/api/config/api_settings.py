@@ -25,11 +25,15 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "AgeBand": "wordglass.common.choices.AgeBand",
+        "ConversationStatus": "wordglass.scenes.models.ConversationStatus",
         "ErrorCode": "wordglass.common.errors.ErrorCode",
         "Language": "wordglass.common.choices.Language",
         "Level": "wordglass.common.choices.Level",
+        "MessageRole": "wordglass.tutor.models.MessageRole",
         "Plan": "wordglass.accounts.models.Plan",
         "Quota": "wordglass.usage.models.Quota",
+        "RejectionCode": "wordglass.words.services.sync.RejectionCode",
+        "WordImageStatus": "wordglass.words.models.WordImageStatus",
     },
     "POSTPROCESSING_HOOKS": [
         "config.schema.add_error_responses",

@@ -161,6 +161,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "wordglass.accounts.tasks.purge_sign_in_data",
         "schedule": crontab(minute="0"),
     },
+    "purge-unreferenced-images": {
+        "task": "wordglass.words.tasks.purge_unreferenced_images",
+        "schedule": crontab(minute="30", hour="3"),
+    },
 }
 
 LOGGING = {

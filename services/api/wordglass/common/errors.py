@@ -1,4 +1,5 @@
 from django.db import models
+from rest_framework.exceptions import ValidationError
 
 
 class ErrorCode(models.TextChoices):
@@ -74,3 +75,8 @@ class ApiError(Exception):
 
     def to_dict(self) -> dict[str, object]:
         return {"code": self.code.value, "detail": self.detail}
+
+
+class ReusedRequestIdError(ValidationError):
+    def __init__(self) -> None:
+        super().__init__({"request_id": ["The value was used with different parameters."]})

@@ -5,7 +5,12 @@ from typing import Self, TypedDict
 from pydantic import BaseModel, FiniteFloat, field_validator, model_validator
 
 from wordglass.vocabulary.grammar import Gender
-from wordglass.vocabulary.replies import OptionalReplyText, ReplyText, TutorMessageReply, validate_entry_size
+from wordglass.vocabulary.replies import (
+    OptionalReplyText,
+    ReplyText,
+    TutorMessageReply,
+    validate_entry_size,
+)
 
 MAX_OBJECT_EXAMPLE_COUNT = 2
 

@@ -7,7 +7,7 @@ from rest_framework.exceptions import ValidationError
 
 from wordglass.accounts.models import Account, Profile
 from wordglass.accounts.services import require_adult_profile, require_writable_profile
-from wordglass.common.errors import ApiError, ErrorCode
+from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.scenes.analysis import Analysis, analyse_photo
 from wordglass.scenes.models import Scene, SceneObject
 from wordglass.scenes.photos import InvalidPhotoError, prepare_photo
@@ -34,7 +34,10 @@ def analyse_scene(
     require_adult_profile(profile=profile)
     # The scene outlives its MeteredRequest, so a late repeat is recognised here.
     if Scene.objects.filter(id=request_id).exists():
-        return get_scene(account=profile.account, scene_id=request_id)
+        scene = get_scene(account=profile.account, scene_id=request_id)
+        if (scene.profile_id, scene.lang) != (profile.id, lang):
+            raise ReusedRequestIdError
+        return scene
     try:
         prepared_photo = prepare_photo(photo)
     except InvalidPhotoError as error:

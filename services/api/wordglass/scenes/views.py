@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 
 from wordglass.accounts.authentication import get_request_account
 from wordglass.accounts.services import get_profile
+from wordglass.common.serializers import validate_input
 from wordglass.scenes.serializers import (
     SceneAnalysisSerializer,
     SceneQuerySerializer,
@@ -24,7 +25,7 @@ from wordglass.scenes.services import (
 )
 from wordglass.tutor.services import start_conversation
 from wordglass.usage.throttles import AiRequestThrottle
-from wordglass.vocabulary.requests import validate_profile_request, validate_request
+from wordglass.vocabulary.requests import validate_profile_request
 
 
 class SceneAnalysisView(APIView):
@@ -37,7 +38,7 @@ class SceneAnalysisView(APIView):
         responses={201: SceneSerializer},
     )
     def post(self, request: Request) -> Response:
-        fields = validate_profile_request(request, SceneAnalysisSerializer)
+        fields = validate_profile_request(SceneAnalysisSerializer, request)
         scene = analyse_scene(**fields, start_conversation=start_conversation)
         return Response(SceneSerializer(scene).data, status=status.HTTP_201_CREATED)
 
@@ -49,9 +50,8 @@ class SceneListView(APIView):
         responses=SceneSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        query = SceneQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        profile = get_profile(account=get_request_account(request), **query.validated_data)
+        query = validate_input(SceneQuerySerializer, request.query_params)
+        profile = get_profile(account=get_request_account(request), **query)
         return Response(SceneSerializer(list_scenes(profile=profile), many=True).data)
 
 
@@ -66,7 +66,7 @@ class SceneView(APIView):
     )
     def patch(self, request: Request, scene_id: UUID) -> Response:
         scene = get_scene(account=get_request_account(request), scene_id=scene_id)
-        scene = update_scene(scene=scene, **validate_request(request, SceneUpdateSerializer))
+        scene = update_scene(scene=scene, **validate_input(SceneUpdateSerializer, request.data))
         return Response(SceneSerializer(scene).data)
 
     @extend_schema(operation_id="deleteScene", responses={204: None})

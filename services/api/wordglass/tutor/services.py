@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from wordglass.accounts.models import Account
 from wordglass.accounts.services import require_adult_profile
-from wordglass.common.errors import ApiError, ErrorCode
+from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.scenes.models import ConversationStatus, Scene
 from wordglass.scenes.services import lock_scene
 from wordglass.tutor.completions import request_opening, request_turn
@@ -71,7 +71,7 @@ def create_conversation(*, scene: Scene, request_id: UUID) -> Conversation:
         )
     conversation = get_conversation(account=scene.profile.account, conversation_id=request_id)
     if conversation.scene_id != scene.id:
-        raise create_reused_request_id_error()
+        raise ReusedRequestIdError
     return conversation
 
 
@@ -97,7 +97,7 @@ def send_message(*, conversation: Conversation, request_id: UUID, text: str) -> 
         )
     turn = get_turn(conversation=conversation, message_id=request_id)
     if turn.user_message.text != text:
-        raise create_reused_request_id_error()
+        raise ReusedRequestIdError
     return turn
 
 

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from wordglass.accounts.authentication import get_request_account
+from wordglass.common.serializers import validate_input
 from wordglass.scenes.services import get_scene
 from wordglass.tutor.serializers import (
     ConversationSerializer,
@@ -16,7 +17,6 @@ from wordglass.tutor.serializers import (
 )
 from wordglass.tutor.services import create_conversation, get_conversation, send_message
 from wordglass.usage.throttles import AiRequestThrottle
-from wordglass.vocabulary.requests import validate_request
 
 
 class ConversationListView(APIView):
@@ -29,7 +29,7 @@ class ConversationListView(APIView):
     )
     def post(self, request: Request, scene_id: UUID) -> Response:
         scene = get_scene(account=get_request_account(request), scene_id=scene_id)
-        fields = validate_request(request, NewConversationSerializer)
+        fields = validate_input(NewConversationSerializer, request.data)
         conversation = create_conversation(scene=scene, **fields)
         return Response(ConversationSerializer(conversation).data, status=status.HTTP_201_CREATED)
 
@@ -53,6 +53,6 @@ class MessageListView(APIView):
     def post(self, request: Request, conversation_id: UUID) -> Response:
         account = get_request_account(request)
         conversation = get_conversation(account=account, conversation_id=conversation_id)
-        fields = validate_request(request, NewMessageSerializer)
+        fields = validate_input(NewMessageSerializer, request.data)
         turn = send_message(conversation=conversation, **fields)
         return Response(TutorTurnSerializer(turn).data, status=status.HTTP_201_CREATED)

@@ -7,7 +7,11 @@ from rest_framework import serializers
 
 from wordglass.common.choices import AgeBand, Level
 from wordglass.vocabulary.fields import TermField, UserTextField
-from wordglass.vocabulary.serializers import BoxSerializer, MeteredCallSerializer, WordEntrySerializer
+from wordglass.vocabulary.serializers import (
+    BoxSerializer,
+    MeteredCallSerializer,
+    WordEntrySerializer,
+)
 from wordglass.words.models import (
     MAX_IMAGE_EXPLANATION_LENGTH,
     ReviewState,

@@ -11,8 +11,9 @@ from rest_framework.views import APIView
 
 from wordglass.accounts.authentication import get_request_account
 from wordglass.accounts.services import get_profile
+from wordglass.common.serializers import validate_input
 from wordglass.usage.throttles import AiRequestThrottle
-from wordglass.vocabulary.requests import validate_profile_request, validate_request
+from wordglass.vocabulary.requests import validate_profile_request
 from wordglass.vocabulary.serializers import WordEntrySerializer
 from wordglass.words.serializers import (
     ExplainSerializer,
@@ -36,7 +37,7 @@ class ExplainView(APIView):
         operation_id="explainWord", request=ExplainSerializer, responses=WordEntrySerializer
     )
     def post(self, request: Request) -> Response:
-        entry = explain_word(**validate_profile_request(request, ExplainSerializer))
+        entry = explain_word(**validate_profile_request(ExplainSerializer, request))
         return Response(WordEntrySerializer(entry).data)
 
 
@@ -47,7 +48,7 @@ class SuggestView(APIView):
         operation_id="suggestWords", request=SuggestSerializer, responses=SuggestionListSerializer
     )
     def post(self, request: Request) -> Response:
-        result = suggest_words(**validate_profile_request(request, SuggestSerializer))
+        result = suggest_words(**validate_profile_request(SuggestSerializer, request))
         return Response(SuggestionListSerializer(result).data)
 
 
@@ -58,7 +59,7 @@ class ImageRequestView(APIView):
         operation_id="requestImage", request=ImageSerializer, responses={202: WordImageSerializer}
     )
     def post(self, request: Request) -> Response:
-        image = request_image(**validate_profile_request(request, ImageSerializer))
+        image = request_image(**validate_profile_request(ImageSerializer, request))
         return Response(WordImageSerializer(image).data, status=status.HTTP_202_ACCEPTED)
 
 
@@ -70,7 +71,9 @@ class ImageView(APIView):
 
 
 class ImageContentView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> tuple[BaseRenderer, str]:
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
         # Only errors go through the JSON renderer, so `Accept: image/jpeg` must not give 406.
         return super().perform_content_negotiation(request, force=True)
 
@@ -89,5 +92,5 @@ class WordSyncView(APIView):
     )
     def post(self, request: Request, profile_id: UUID) -> Response:
         profile = get_profile(account=get_request_account(request), profile_id=profile_id)
-        result = sync_words(profile=profile, **validate_request(request, WordSyncSerializer))
+        result = sync_words(profile=profile, **validate_input(WordSyncSerializer, request.data))
         return Response(WordSyncResponseSerializer(result).data)

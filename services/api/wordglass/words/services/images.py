@@ -4,7 +4,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from wordglass.accounts.models import Account, Profile
-from wordglass.common.errors import ApiError, ErrorCode
+from wordglass.accounts.services import lock_account
+from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.usage.models import Quota
 from wordglass.usage.services import (
     IMAGE_REQUEST_TIMEOUT,
@@ -21,14 +22,15 @@ def request_image(
     """Reserve one image of the quota and queue the job. `request_id` becomes the image's id."""
     subject = {"term": term, "lang": lang, "explanation": explanation}
     with transaction.atomic():
-        # The lock keeps a job that is finishing from being reset to pending by this repeat.
-        image, _ = WordImage.objects.select_for_update().get_or_create(
+        # The lock keeps a repeat from resetting an image whose job is storing it.
+        lock_account(account_id=profile.account_id)
+        image, _ = WordImage.objects.get_or_create(
             id=request_id, defaults={"profile": profile, **subject}
         )
         if image.profile_id != profile.id:
             raise ApiError(ErrorCode.NOT_FOUND, f"Image {request_id} was not found.")
         if (image.term, image.lang, image.explanation) != (term, lang, explanation):
-            raise create_reused_request_id_error()
+            raise ReusedRequestIdError
         if image.status == WordImageStatus.READY:
             return image
         metered_request = reserve_metered_request(
