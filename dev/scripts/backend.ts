@@ -41,7 +41,7 @@ export function prepareBackend(settings: StackSettings, networkHost?: string): S
   if (status !== 0) process.exit(1);
 
   const address = `--host ${networkHost ?? LOOPBACK_HOST} --port ${settings.apiPort}`;
-  const api = `poetry run uvicorn config.asgi:application ${address} --no-access-log`;
+  const api = `poetry run uvicorn config.asgi:application ${address} --log-level warning`;
   const worker = 'poetry run celery --quiet -A config worker --pool=threads';
   return [
     { name: 'api', command: api, cwd, env },
