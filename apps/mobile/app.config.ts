@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1565C0' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1E88E5' },
     // A backup would copy scene photos off the phone.
     allowBackup: false,
     // Removed from the merged manifest, whichever library declares them.

@@ -28,15 +28,13 @@ export async function requireFreePorts(ports: Record<string, number>): Promise<v
   }
 }
 
-/** Runs `services` until one of them exits or this process gets a signal, then stops them all. */
+/** Runs `services` until this process gets a signal. */
 export async function runServices(services: Service[]): Promise<never> {
   const { result } = concurrently(services, {
     cwd: ROOT_DIRECTORY,
     prefix: 'name',
     prefixColors: ['auto'],
     padPrefix: true,
-    killOthersOn: ['success', 'failure'],
-    killTimeout: 10_000,
   });
   const exitCode = await result.then(
     () => 0,
