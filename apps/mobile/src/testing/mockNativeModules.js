@@ -15,3 +15,15 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// Icons otherwise load their font after the first render, outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  // The library's mock never reports that it has closed.
+  class BottomSheet extends libraryMock.default {
+    close() {
+      this.props.onClose?.();
+    }
+  }
+  return { ...libraryMock, __esModule: true, default: BottomSheet };
+});
