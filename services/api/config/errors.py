@@ -8,6 +8,7 @@ import kombu.exceptions
 import redis.exceptions
 from django import db
 from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.template.loader import render_to_string
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -82,4 +83,9 @@ def handle_server_error(request: HttpRequest) -> HttpResponse:
 
 
 def render_error(request: HttpRequest, error: ApiError) -> HttpResponse:
+    """Return a page to a browser and JSON to any other client."""
+    if request.get_preferred_type(["application/json", "text/html"]) == "text/html":
+        # Rendered without the request, whose session may be what failed.
+        page = render_to_string("404.html" if error.code == ErrorCode.NOT_FOUND else "500.html")
+        return HttpResponse(page, status=error.status_code)
     return JsonResponse(error.to_dict(), status=error.status_code)

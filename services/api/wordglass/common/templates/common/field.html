@@ -1,0 +1,1 @@
+<div class="field">{{ field.label_tag }}{{ field }}{{ field.errors }}</div>
