@@ -51,7 +51,10 @@ for (const platform of ['ios', 'android']) {
     });
 
     test('calls no development endpoint', () => {
-      assert.equal(readOutputFile(getBundlePath(platform)).match(/\/dev\/(sessions|account)/), null);
+      assert.equal(
+        readOutputFile(getBundlePath(platform)).match(/\/dev\/(sessions|account)/),
+        null,
+      );
     });
   });
 }

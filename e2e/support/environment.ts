@@ -16,10 +16,10 @@ export const STATE_DIRECTORY = settings.stateDirectory;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
       .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found on PATH. Set CHROMIUM_PATH.');
