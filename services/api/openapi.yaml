@@ -5,7 +5,7 @@ info:
 paths:
   /account:
     get:
-      operationId: accountRetrieve
+      operationId: getAccount
       description: Return the account with its plan, limits and today's usage.
       tags:
       - account
@@ -31,7 +31,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
     patch:
-      operationId: accountPartialUpdate
+      operationId: updateAccount
       description: Set the time zone, or give or withdraw AI consent.
       tags:
       - account
@@ -62,7 +62,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
     delete:
-      operationId: accountDestroy
+      operationId: deleteAccount
       description: Delete the account with all of its rows and files.
       tags:
       - account
@@ -85,7 +85,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /auth/refresh:
     post:
-      operationId: authRefreshCreate
+      operationId: refreshSession
       description: Issue a new access token.
       tags:
       - auth
@@ -116,7 +116,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /auth/revoke:
     post:
-      operationId: authRevokeCreate
+      operationId: revokeSession
       description: Revoke a refresh token.
       tags:
       - auth
@@ -143,7 +143,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /auth/session:
     post:
-      operationId: authSessionCreate
+      operationId: createSession
       description: Exchange the code from the hosted sign-in page for tokens.
       tags:
       - auth
@@ -278,7 +278,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /health:
     get:
-      operationId: healthRetrieve
+      operationId: getHealth
       description: Answer 200 when PostgreSQL and Redis respond, and 503 otherwise.
       tags:
       - health
@@ -402,7 +402,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /profiles:
     get:
-      operationId: profilesList
+      operationId: listProfiles
       description: List the account's profiles, oldest first.
       tags:
       - profiles
@@ -430,7 +430,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
     post:
-      operationId: profilesCreate
+      operationId: createProfile
       description: Create a profile within the plan's limit.
       tags:
       - profiles
@@ -463,7 +463,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /profiles/{profileId}:
     patch:
-      operationId: profilesPartialUpdate
+      operationId: updateProfile
       description: Change a writable profile.
       parameters:
       - in: path
@@ -501,7 +501,7 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
     delete:
-      operationId: profilesDestroy
+      operationId: deleteProfile
       description: Delete a profile with its words, images, scenes and conversations.
       parameters:
       - in: path
@@ -570,7 +570,7 @@ paths:
                 $ref: '#/components/schemas/Error'
   /purchases:
     post:
-      operationId: purchasesCreate
+      operationId: createPurchase
       description: Verify a store purchase and grant Pro.
       tags:
       - purchases
@@ -588,6 +588,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Request error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: createReport
+      description: Report an explanation, an image or a tutor message to staff.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
         4XX:
           description: Request error
@@ -1450,6 +1483,74 @@ components:
       - word_too_large
       - word_limit_reached
       type: string
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        profileId:
+          type: string
+          format: uuid
+        contentType:
+          $ref: '#/components/schemas/ReportContentType'
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        comment:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - contentType
+      - id
+      - profileId
+      - reason
+    ReportContentType:
+      enum:
+      - explanation
+      - image
+      - tutorMessage
+      type: string
+    ReportReason:
+      enum:
+      - incorrect
+      - inappropriate
+      - other
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        profileId:
+          type: string
+          format: uuid
+        contentType:
+          $ref: '#/components/schemas/ReportContentType'
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        comment:
+          type: string
+          default: ''
+          maxLength: 500
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/WordEntryRequest'
+          writeOnly: true
+          description: For an explanation.
+        imageId:
+          type: string
+          format: uuid
+          writeOnly: true
+          description: For an image.
+        messageId:
+          type: string
+          format: uuid
+          writeOnly: true
+          description: For a tutor message.
+      required:
+      - contentType
+      - profileId
+      - reason
     ReviewState:
       enum:
       - new
@@ -1890,6 +1991,64 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Example'
+        contextTranslation:
+          type: string
+          nullable: true
+        correctedTerm:
+          type: string
+          nullable: true
+          description: The intended spelling of a misspelt `term`.
+      required:
+      - article
+      - contextTranslation
+      - correctedTerm
+      - examples
+      - explainLang
+      - explanation
+      - gender
+      - ipa
+      - lang
+      - lemma
+      - partOfSpeech
+      - term
+      - translation
+    WordEntryRequest:
+      type: object
+      properties:
+        term:
+          type: string
+          minLength: 1
+          description: The word as it was scanned or typed.
+        lemma:
+          type: string
+          minLength: 1
+          description: The dictionary form.
+        lang:
+          $ref: '#/components/schemas/Language'
+        explainLang:
+          $ref: '#/components/schemas/Language'
+        article:
+          type: string
+          nullable: true
+        gender:
+          allOf:
+          - $ref: '#/components/schemas/Gender'
+          nullable: true
+        partOfSpeech:
+          $ref: '#/components/schemas/PartOfSpeech'
+        ipa:
+          type: string
+          nullable: true
+        explanation:
+          type: string
+          minLength: 1
+        translation:
+          type: string
+          nullable: true
+        examples:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExampleRequest'
         contextTranslation:
           type: string
           nullable: true

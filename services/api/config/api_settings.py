@@ -33,6 +33,8 @@ SPECTACULAR_SETTINGS = {
         "Plan": "wordglass.accounts.models.Plan",
         "Quota": "wordglass.usage.models.Quota",
         "RejectionCode": "wordglass.words.services.sync.RejectionCode",
+        "ReportContentType": "wordglass.reports.models.ReportContentType",
+        "ReportReason": "wordglass.reports.models.ReportReason",
         "WordImageStatus": "wordglass.words.models.WordImageStatus",
     },
     "POSTPROCESSING_HOOKS": [

@@ -4,9 +4,12 @@ import os
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.conf import settings
 from django.core.asgi import get_asgi_application
+from django.core.management import call_command
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_application = get_asgi_application()
+# uvicorn runs no system checks, and an invalid setting must stop the process from starting.
+call_command("check")
 
 # These modules import models, so they must be imported after Django is set up.
 from config.asgi_middleware import BufferedRequestMiddleware  # noqa: E402

@@ -13,7 +13,7 @@ class HealthSerializer(serializers.Serializer[None]):
 
 
 class HealthView(PublicApiView):
-    @extend_schema(responses=HealthSerializer)
+    @extend_schema(operation_id="getHealth", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
         """Answer 200 when PostgreSQL and Redis respond, and 503 otherwise."""
         with connection.cursor() as cursor:

@@ -22,7 +22,11 @@ from wordglass.usage.services import get_account_summary
 
 
 class SessionView(PublicApiView):
-    @extend_schema(request=CodeExchangeSerializer, responses=SessionTokensSerializer)
+    @extend_schema(
+        operation_id="createSession",
+        request=CodeExchangeSerializer,
+        responses=SessionTokensSerializer,
+    )
     def post(self, request: Request) -> Response:
         """Exchange the code from the hosted sign-in page for tokens."""
         fields = validate_input(CodeExchangeSerializer, request.data)
@@ -30,7 +34,11 @@ class SessionView(PublicApiView):
 
 
 class RefreshView(PublicApiView):
-    @extend_schema(request=RefreshTokenSerializer, responses=SessionTokensSerializer)
+    @extend_schema(
+        operation_id="refreshSession",
+        request=RefreshTokenSerializer,
+        responses=SessionTokensSerializer,
+    )
     def post(self, request: Request) -> Response:
         """Issue a new access token."""
         fields = validate_input(RefreshTokenSerializer, request.data)
@@ -38,7 +46,9 @@ class RefreshView(PublicApiView):
 
 
 class RevokeView(PublicApiView):
-    @extend_schema(request=RefreshTokenSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="revokeSession", request=RefreshTokenSerializer, responses={204: None}
+    )
     def post(self, request: Request) -> Response:
         """Revoke a refresh token."""
         tokens.revoke_refresh_token(**validate_input(RefreshTokenSerializer, request.data))
@@ -46,13 +56,15 @@ class RevokeView(PublicApiView):
 
 
 class AccountView(APIView):
-    @extend_schema(responses=AccountSerializer)
+    @extend_schema(operation_id="getAccount", responses=AccountSerializer)
     def get(self, request: Request) -> Response:
         """Return the account with its plan, limits and today's usage."""
         summary = get_account_summary(account=get_request_account(request))
         return Response(AccountSerializer(summary).data)
 
-    @extend_schema(request=AccountUpdateSerializer, responses=AccountSerializer)
+    @extend_schema(
+        operation_id="updateAccount", request=AccountUpdateSerializer, responses=AccountSerializer
+    )
     def patch(self, request: Request) -> Response:
         """Set the time zone, or give or withdraw AI consent."""
         account = services.update_account(
@@ -61,7 +73,7 @@ class AccountView(APIView):
         )
         return Response(AccountSerializer(get_account_summary(account=account)).data)
 
-    @extend_schema(responses={204: None})
+    @extend_schema(operation_id="deleteAccount", responses={204: None})
     def delete(self, request: Request) -> Response:
         """Delete the account with all of its rows and files."""
         services.delete_account(account=get_request_account(request))
@@ -69,13 +81,15 @@ class AccountView(APIView):
 
 
 class ProfileListView(APIView):
-    @extend_schema(responses=ProfileSerializer(many=True))
+    @extend_schema(operation_id="listProfiles", responses=ProfileSerializer(many=True))
     def get(self, request: Request) -> Response:
         """List the account's profiles, oldest first."""
         profiles = get_request_account(request).profiles.all()
         return Response(ProfileSerializer(profiles, many=True).data)
 
-    @extend_schema(request=ProfileSerializer, responses={201: ProfileSerializer})
+    @extend_schema(
+        operation_id="createProfile", request=ProfileSerializer, responses={201: ProfileSerializer}
+    )
     def post(self, request: Request) -> Response:
         """Create a profile within the plan's limit."""
         profile = services.create_profile(
@@ -86,7 +100,9 @@ class ProfileListView(APIView):
 
 
 class ProfileView(APIView):
-    @extend_schema(request=ProfileSerializer, responses=ProfileSerializer)
+    @extend_schema(
+        operation_id="updateProfile", request=ProfileSerializer, responses=ProfileSerializer
+    )
     def patch(self, request: Request, profile_id: UUID) -> Response:
         """Change a writable profile."""
         serializer = ProfileSerializer(data=request.data, partial=True)
@@ -98,7 +114,7 @@ class ProfileView(APIView):
         )
         return Response(ProfileSerializer(profile).data)
 
-    @extend_schema(responses={204: None})
+    @extend_schema(operation_id="deleteProfile", responses={204: None})
     def delete(self, request: Request, profile_id: UUID) -> Response:
         """Delete a profile with its words, images, scenes and conversations."""
         services.delete_profile(account=get_request_account(request), profile_id=profile_id)

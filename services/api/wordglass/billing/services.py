@@ -1,20 +1,18 @@
-from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
-from django.utils.module_loading import import_string
 
 from wordglass.accounts.models import Account, Plan
 from wordglass.accounts.services import lock_account
 from wordglass.billing.models import Purchase
-from wordglass.billing.verifiers import PurchaseVerifier
+from wordglass.billing.verifiers import load_purchase_verifier
 from wordglass.common.errors import ApiError, ErrorCode
 
 
 def apply_purchase(*, account: Account, purchase_token: str) -> Account:
     """Grant Pro until the verified purchase expires. Submitting it again restores or renews."""
-    if not settings.PURCHASE_VERIFIER:
+    verifier = load_purchase_verifier()
+    if verifier is None:
         raise ApiError(ErrorCode.PURCHASES_UNAVAILABLE)
-    verifier: PurchaseVerifier = import_string(settings.PURCHASE_VERIFIER)()
     verified_purchase = verifier.verify_purchase(purchase_token)
     if verified_purchase is None or verified_purchase.expires_at <= timezone.now():
         raise ApiError(ErrorCode.PURCHASE_INVALID)

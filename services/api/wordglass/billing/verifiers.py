@@ -2,6 +2,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
+from django.conf import settings
+from django.utils.module_loading import import_string
+
 
 @dataclass(frozen=True)
 class VerifiedPurchase:
@@ -15,3 +18,10 @@ class PurchaseVerifier(Protocol):
 
     def verify_purchase(self, purchase_token: str) -> VerifiedPurchase | None:
         """Return the store's record of `purchase_token`, or None if the store rejects it."""
+
+
+def load_purchase_verifier() -> PurchaseVerifier | None:
+    if not settings.PURCHASE_VERIFIER:
+        return None
+    verifier: PurchaseVerifier = import_string(settings.PURCHASE_VERIFIER)()
+    return verifier

@@ -12,7 +12,9 @@ from wordglass.usage.services import get_account_summary
 
 
 class PurchaseView(APIView):
-    @extend_schema(request=PurchaseSerializer, responses=AccountSerializer)
+    @extend_schema(
+        operation_id="createPurchase", request=PurchaseSerializer, responses=AccountSerializer
+    )
     def post(self, request: Request) -> Response:
         """Verify a store purchase and grant Pro."""
         fields = validate_input(PurchaseSerializer, request.data)

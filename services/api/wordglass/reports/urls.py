@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from wordglass.reports.views import ReportView
+
+urlpatterns = [path("reports", ReportView.as_view())]
