@@ -5,6 +5,7 @@ import { LookupScreen } from '../features/lookup';
 import { ScanScreen } from '../features/scan';
 import { SceneCaptureScreen } from '../features/scenes';
 import { SettingsScreen } from '../features/settings';
+import { useWordImageDownloads } from '../features/wordDetail';
 import type { TabParamList } from '../routes';
 import { isAdult, useActiveProfile } from '../stores/activeProfile';
 import { TabBar } from './TabBar';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function HomeTabs() {
   const hasScenes = isAdult(useActiveProfile());
+  useWordImageDownloads();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,3 +1,1 @@
-export function LookupScreen(): null {
-  return null;
-}
+export { LookupScreen } from './screens/LookupScreen';

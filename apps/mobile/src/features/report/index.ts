@@ -1,3 +1,1 @@
-export function ReportScreen(): null {
-  return null;
-}
+export { ReportScreen } from './screens/ReportScreen';

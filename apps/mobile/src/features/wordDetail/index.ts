@@ -1,6 +1,3 @@
-export function WordDetailScreen(): null {
-  return null;
-}
-export function TermEditorScreen(): null {
-  return null;
-}
+export { useWordImageDownloads } from './hooks/useWordImageDownloads';
+export { TermEditorScreen } from './screens/TermEditorScreen';
+export { WordDetailScreen } from './screens/WordDetailScreen';

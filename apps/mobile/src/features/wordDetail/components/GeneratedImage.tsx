@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, showErrorSnackbar } from '../../../components';
+import { useFileUri } from '../../../ports';
+import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
+import { durations, radius, spacing, useAppTheme } from '../../../theme';
+
+export const IMAGE_HEIGHT = 190;
+
+export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: string }) {
+  const { t } = useTranslation('wordDetail');
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const store = useSavedWordsStore();
+  const uri = useFileUri(card.imagePath);
+
+  useEffect(() => {
+    // Clearing the path of a missing file makes the app download it again.
+    if (uri === null) store.updateWord(card.id, { imagePath: null }).catch(showErrorSnackbar);
+  }, [card.id, store, uri]);
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
+      {uri && (
+        <>
+          {/* The image is square. A blurred copy fills the frame, so that nothing is cropped. */}
+          <Image
+            source={{ uri }}
+            alt=""
+            aria-hidden
+            blurRadius={40}
+            cachePolicy="memory"
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          <Image
+            source={{ uri }}
+            accessible
+            alt={t('image.label', { term: card.lemma })}
+            contentFit="contain"
+            cachePolicy="memory"
+            transition={durations.medium}
+            style={StyleSheet.absoluteFill}
+          />
+        </>
+      )}
+      <IconButton
+        icon="flag-outline"
+        label={t('image.report')}
+        variant="outlined"
+        size={32}
+        color="textSecondary"
+        onPress={() => navigation.navigate('Report', { contentType: 'image', imageId })}
+        style={styles.reportButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: IMAGE_HEIGHT, borderRadius: radius.hero, overflow: 'hidden' },
+  // Scaled so that the blur's transparent edge lies outside the frame.
+  backdrop: { transform: [{ scale: 1.5 }] },
+  reportButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
+});

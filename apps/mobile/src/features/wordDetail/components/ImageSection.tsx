@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { hasErrorCode } from '../../../api/ApiError';
+import { Banner, ErrorBanner, Illustration, Spinner, Text } from '../../../components';
+import { useIsOnline } from '../../../stores/network';
+import type { SavedWord } from '../../../stores/savedWords';
+import { radius, spacing, useAppTheme } from '../../../theme';
+import { useImageRequestStates } from '../images/imageRequests';
+import { GeneratedImage, IMAGE_HEIGHT } from './GeneratedImage';
+
+function ImageFailure({ error }: { error: unknown }) {
+  const { t } = useTranslation('wordDetail');
+  if (hasErrorCode(error, 'content_refused', 'word_unsuitable')) {
+    const message = t('image.notCounted');
+    return <Banner isAlert icon="image-outline" title={t('image.refused')} message={message} />;
+  }
+  if (hasErrorCode(error, 'provider_error', 'not_found')) {
+    const message = t('image.notCounted');
+    return <Banner isAlert icon="image-outline" title={t('image.failed')} message={message} />;
+  }
+  return <ErrorBanner error={error} />;
+}
+
+function ImageProgress({ isStalled }: { isStalled: boolean }) {
+  const { t } = useTranslation('wordDetail');
+  const { colors } = useAppTheme();
+  return (
+    <View aria-live="polite" style={[styles.progress, { backgroundColor: colors.surfaceVariant }]}>
+      <Illustration name="picture" size={80} />
+      {!isStalled && <Spinner label={t('image.pending')} />}
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t(isStalled ? 'image.stalled' : 'image.pendingHint')}
+      </Text>
+    </View>
+  );
+}
+
+/** A saved word's generated image, or its progress or failure. */
+export function ImageSection({ card }: { card: SavedWord }) {
+  const state = useImageRequestStates((states) => states[card.id]);
+  const isOnline = useIsOnline();
+
+  if (card.imageId && card.imagePath) return <GeneratedImage card={card} imageId={card.imageId} />;
+  if (state?.status === 'failed') return <ImageFailure error={state.error} />;
+  if (!card.imageId) return null;
+  return <ImageProgress isStalled={!isOnline || state?.status === 'downloadFailed'} />;
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    minHeight: IMAGE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.hero,
+  },
+});
