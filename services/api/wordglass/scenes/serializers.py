@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from wordglass.common.choices import Language
 from wordglass.scenes.analysis import MAX_OBJECT_COUNT
-from wordglass.scenes.models import MAX_TITLE_LENGTH, ConversationStatus, Scene, SceneObject
+from wordglass.scenes.models import MAX_TITLE_LENGTH, ConversationStatus, SceneObject
 from wordglass.vocabulary.fields import UserTextField
 from wordglass.vocabulary.serializers import (
     BoxSerializer,
@@ -45,7 +45,7 @@ class ConversationSummarySerializer(serializers.Serializer[Any]):
     created_at = serializers.DateTimeField()
 
 
-class SceneSerializer(serializers.Serializer[Scene]):
+class SceneSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     profile_id = serializers.UUIDField()
     title = serializers.CharField()

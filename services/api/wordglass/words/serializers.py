@@ -103,7 +103,9 @@ class WordChangeSerializer(serializers.Serializer[WordChange]):
 
 class WordSyncSerializer(serializers.Serializer[Any]):
     cursor = serializers.IntegerField(min_value=0, help_text="The last response's cursor, or 0.")
-    changes = WordChangeSerializer(many=True, max_length=MAX_BATCH_CHANGE_COUNT)
+    changes = serializers.ListSerializer[WordChange](
+        child=WordChangeSerializer(), max_length=MAX_BATCH_CHANGE_COUNT
+    )
 
 
 class RejectedChangeSerializer(serializers.Serializer[RejectedChange]):
