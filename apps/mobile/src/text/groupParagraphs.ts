@@ -1,0 +1,116 @@
+// Line lengths are compared in characters, which skew, perspective and centering do not change.
+import type { LanguageRules } from './languages';
+import type { PageLine } from './pageLines';
+
+/** A line under this fraction of its block's longest line can be the last of a paragraph. */
+const SHORT_LINE_RATIO = 0.7;
+const MAX_ITEM_WORD_COUNT = 4;
+
+const BULLET = /^[•◦▪■□●○‣►▸➤→✓✔☐]/;
+/** These also occur inside prose, so they start an item only in a list or after a short line. */
+const LIST_MARKER = /^(?:[-–—*·]|\(?(?:\d{1,2}|[a-z])[.)])$/;
+const LOWERCASE_START = /^[„“"'‘«»¿¡]*(?:\p{Ll}|[(&,;:)])/u;
+const FINAL_TERMINATOR = /[^.\s]\s?(?:[.!?…]|\.{3})[!?\s"'”’“»«)\]*]*$/;
+const INNER_TERMINATOR = /\p{Ll}{4}[.!?]["”“»]? \p{Lu}/u;
+const FINAL_PRICE =
+  /(?:^|[\s.€$£₺])(?:\d{1,3}|\d+[.,]\d\d?)$|\d[.,:]?\s?(?:[-–€$£₺]|kr|TL|EUR|SEK|CHF)$|\d[.,]\d\d [AB]$/;
+const FINAL_CONNECTOR = /(?:[,&]|[\p{L}\d][-‐¬])$/u;
+
+type Block = { lines: PageLine[]; maxLength: number; isList: boolean };
+type LineInBlock = { line: PageLine; block: Block };
+
+/** Whether `line` ends although the first word of `nextLine` would have fit on it. */
+function isShort(line: PageLine, nextLine: PageLine, maxLength: number): boolean {
+  const { length } = line.text;
+  return length < SHORT_LINE_RATIO * maxLength && length + nextLine.firstWord.length < maxLength;
+}
+
+function endsWithPrice(line: PageLine): boolean {
+  return FINAL_PRICE.test(line.text.slice(-12));
+}
+
+function endsWithTerminator(line: PageLine): boolean {
+  return FINAL_TERMINATOR.test(line.text.slice(-12));
+}
+
+function startsWithLowercase(line: PageLine): boolean {
+  return LOWERCASE_START.test(line.firstWord);
+}
+
+function endsMidPhrase({ lastWord, endsWithSoftHyphen }: PageLine, rules: LanguageRules): boolean {
+  // A single capital is a label, as in `Vitamin A`.
+  const word = lastWord.length > 1 ? lastWord.toLowerCase() : lastWord;
+  return endsWithSoftHyphen || FINAL_CONNECTOR.test(lastWord) || rules.linkingWords.has(word);
+}
+
+/** A block is a list if it has no sentence punctuation, or a third of its lines end like items. */
+function classifyBlock(lines: PageLine[]): Block {
+  const maxLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
+  const itemCount = lines.filter((line, lineIndex) => {
+    const nextLine = lines[lineIndex + 1];
+    if (!nextLine) return endsWithPrice(line);
+    if (endsWithPrice(line)) return !startsWithLowercase(nextLine) || !/ \d+$/.test(line.text);
+    return (
+      isShort(line, nextLine, maxLength) &&
+      !endsWithTerminator(line) &&
+      !startsWithLowercase(nextLine)
+    );
+  }).length;
+  const hasSentence = lines.some(
+    (line) => endsWithTerminator(line) || INNER_TERMINATOR.test(line.text),
+  );
+  const isList = !hasSentence || (itemCount >= 2 && itemCount * 3 >= lines.length);
+  return { lines, maxLength, isList };
+}
+
+/** Whether `next`, which starts in lowercase, is an item of a list that is all in lowercase. */
+function isLowercaseItem(firstLine: PageLine, previous: PageLine, next: LineInBlock): boolean {
+  if (!next.block.isList) return false;
+  if (endsWithPrice(previous) && endsWithPrice(next.line)) return true;
+  return startsWithLowercase(firstLine) && previous.elements.length <= MAX_ITEM_WORD_COUNT;
+}
+
+function continuesParagraph(
+  firstLine: PageLine,
+  { line, block }: LineInBlock,
+  next: LineInBlock,
+  rules: LanguageRules,
+): boolean {
+  const isSameBlock = block === next.block;
+  const isFullProseLine = !block.isList && !isShort(line, next.line, block.maxLength);
+  if (BULLET.test(next.line.text)) return false;
+  if (endsMidPhrase(line, rules) && !LIST_MARKER.test(firstLine.firstWord)) return true;
+  if (LIST_MARKER.test(next.line.firstWord)) {
+    return isSameBlock && isFullProseLine && !LIST_MARKER.test(firstLine.firstWord);
+  }
+  if (endsMidPhrase(line, rules)) return true;
+  if (!isSameBlock) {
+    const isRunningHead = block.lines.length === 1 && line.text === line.text.toUpperCase();
+    if (isRunningHead || endsWithTerminator(line)) return false;
+  }
+  if (startsWithLowercase(next.line)) return !isLowercaseItem(firstLine, line, next);
+  return isFullProseLine && (isSameBlock || (block.lines.length > 1 && !next.block.isList));
+}
+
+/** Group the lines of a page into paragraphs, headings and list items. */
+export function groupParagraphs(blocks: PageLine[][], rules: LanguageRules): PageLine[][] {
+  const paragraphs: PageLine[][] = [];
+  let paragraph: PageLine[] = [];
+  let previous: LineInBlock | undefined;
+  for (const block of blocks.map(classifyBlock)) {
+    for (const line of block.lines) {
+      const [firstLine] = paragraph;
+      if (
+        !firstLine ||
+        !previous ||
+        !continuesParagraph(firstLine, previous, { line, block }, rules)
+      ) {
+        paragraph = [];
+        paragraphs.push(paragraph);
+      }
+      paragraph.push(line);
+      previous = { line, block };
+    }
+  }
+  return paragraphs;
+}
