@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import camera from './camera.json';
 import common from './common.json';
 import consent from './consent.json';
 import library from './library.json';
@@ -16,6 +17,7 @@ import wordDetail from './wordDetail.json';
 
 export const tr = {
   auth,
+  camera,
   common,
   consent,
   library,
