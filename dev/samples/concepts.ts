@@ -1,7 +1,8 @@
 import type { WordEntry } from '../../apps/mobile/src/api/types';
+import { getMatchKey } from '../../apps/mobile/src/text/termKeys';
 import conceptContent from './content/concepts.json';
 import sceneContent from './content/scenes.json';
-import { normalizeTerm, type LocalizedText } from './text';
+import { type LocalizedText } from './text';
 import type { Language, SampleSceneId } from './types';
 
 export type Sentence = { text: string; wordForm: string };
@@ -44,7 +45,7 @@ export function findConcepts(terms: string[], language: Language): Concept[] {
   return terms.flatMap((term) =>
     concepts.filter(
       ({ words }) =>
-        normalizeTerm(words[language].term, language) === normalizeTerm(term, language),
+        getMatchKey(words[language].term, language) === getMatchKey(term, language),
     ),
   );
 }

@@ -1,4 +1,5 @@
 import type { PartOfSpeech, WordEntry } from '../../apps/mobile/src/api/types';
+import { getMatchKey } from '../../apps/mobile/src/text/termKeys';
 import { concepts, type Concept, type ConceptWord, type Sentence } from './concepts';
 import de from './content/dictionary/de.json';
 import en from './content/dictionary/en.json';
@@ -6,7 +7,7 @@ import es from './content/dictionary/es.json';
 import fr from './content/dictionary/fr.json';
 import sv from './content/dictionary/sv.json';
 import tr from './content/dictionary/tr.json';
-import { mapLanguages, normalizeTerm, splitWords, type LocalizedText } from './text';
+import { mapLanguages, splitWords, type LocalizedText } from './text';
 import type { Language } from './types';
 
 type Translations = Partial<LocalizedText>;
@@ -83,14 +84,14 @@ const dictionaries: Record<Language, Dictionary> = mapLanguages((lang) => ({
 }));
 
 function listNormalizedWords(text: string, lang: Language): string[] {
-  return splitWords(normalizeTerm(text, lang));
+  return splitWords(getMatchKey(text, lang));
 }
 
 /** Return every sense whose lemma or inflected form is `term`, ignoring case. */
 export function findSenses(term: string, lang: Language): DictionaryEntry[] {
-  const key = normalizeTerm(term, lang);
+  const key = getMatchKey(term, lang);
   return dictionaries[lang].entries.filter(({ lemma, forms }) =>
-    [lemma, ...forms].some((form) => normalizeTerm(form, lang) === key),
+    [lemma, ...forms].some((form) => getMatchKey(form, lang) === key),
   );
 }
 

@@ -2,10 +2,6 @@ import type { Language } from './types';
 
 export type LocalizedText = Record<Language, string>;
 
-export function normalizeTerm(term: string, language: Language): string {
-  return term.normalize('NFC').replaceAll("'", '’').toLocaleLowerCase(language);
-}
-
 /** Split `text` at everything but letters and inner hyphens, so `l’oignon` gives two words. */
 export function splitWords(text: string): string[] {
   return text.normalize('NFC').match(/\p{L}+(?:-\p{L}+)*/gu) ?? [];

@@ -1,4 +1,4 @@
-import { normalizeTerm } from '../../samples/text';
+import { getMatchKey } from '../../../apps/mobile/src/text/termKeys';
 import type { Language } from '../../samples/types';
 import wordLists from './content/wordLists.json';
 
@@ -10,15 +10,15 @@ export function isGibberish(term: string): boolean {
 }
 
 export function isUnsuitableTerm(term: string, lang: Language): boolean {
-  return wordLists.unsuitableTerms[lang].includes(normalizeTerm(term, lang));
+  return wordLists.unsuitableTerms[lang].includes(getMatchKey(term, lang));
 }
 
 export function findSpellingCorrection(term: string, lang: Language): string | undefined {
-  return new Map(Object.entries(wordLists.misspellings[lang])).get(normalizeTerm(term, lang));
+  return new Map(Object.entries(wordLists.misspellings[lang])).get(getMatchKey(term, lang));
 }
 
 export function isHelpRequest(text: string): boolean {
-  const normalizedText = normalizeTerm(text, 'en');
+  const normalizedText = getMatchKey(text, 'en');
   return Object.values(wordLists.helpRequests)
     .flat()
     .some((request) => normalizedText.includes(request));

@@ -1,11 +1,11 @@
 import type { Correction } from '../../../../apps/mobile/src/api/types';
+import { getMatchKey, getSearchKey } from '../../../../apps/mobile/src/text/termKeys';
 import type { Concept, ConceptWord } from '../../../samples/concepts';
-import { normalizeTerm, splitWords } from '../../../samples/text';
+import { splitWords } from '../../../samples/text';
 import type { Language } from '../../../samples/types';
 import { fillTemplate, phrases } from '../phrases';
 import type { LanguagePair } from '../tasks/inputs';
 import { findArticleReplacement } from './articles';
-import { removeDiacritics } from './inflections';
 
 export type Mistake = Correction & { kind: keyof typeof phrases.notes };
 
@@ -50,7 +50,7 @@ function findSpellingMistake(
   { term }: ConceptWord,
   { lang, explain_lang }: LanguagePair,
 ): Mistake | undefined {
-  const hasRightLetters = normalizeTerm(word, lang) === normalizeTerm(term, lang);
+  const hasRightLetters = getMatchKey(word, lang) === getMatchKey(term, lang);
   if (hasRightLetters && (lang !== 'de' || word === term)) return undefined;
   const kind = hasRightLetters ? 'nounCapital' : 'spelling';
   const note = fillTemplate(phrases.notes[kind][explain_lang], { term });
@@ -62,10 +62,9 @@ function findNounMistakes(
   concepts: Concept[],
   languages: LanguagePair,
 ): Mistake[] {
-  const toKey = (word: string): string => removeDiacritics(normalizeTerm(word, languages.lang));
   const nouns = concepts.map((concept) => concept.words[languages.lang]);
   return words.flatMap((word, index) => {
-    const noun = nouns.find(({ term }) => toKey(term) === toKey(word));
+    const noun = nouns.find(({ term }) => getSearchKey(term) === getSearchKey(word));
     if (!noun) return [];
     // An article correction also respells its noun, so one mistake a noun is enough.
     return (

@@ -1,8 +1,8 @@
+import { getSearchKey } from '../../../../apps/mobile/src/text/termKeys';
 import type { ConceptWord } from '../../../samples/concepts';
-import { normalizeTerm } from '../../../samples/text';
 import type { Language } from '../../../samples/types';
 
-// Matched after removeDiacritics, so Turkish ı and ü appear as i and u.
+// Matched against search keys, so Turkish ı and ü appear as i and u.
 const NOUN_SUFFIXES: Record<Language, RegExp> = {
   en: /^(e?s)?$/,
   fr: /^[sx]?$/,
@@ -13,21 +13,17 @@ const NOUN_SUFFIXES: Record<Language, RegExp> = {
 };
 const TURKISH_SOFT_CONSONANTS: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
 
-export function removeDiacritics(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ı', 'i');
-}
-
 function listStems({ term, example, answer }: ConceptWord, lang: Language): string[] {
   const stems = [term, example.wordForm, answer.wordForm];
   if (lang === 'sv') stems.push(term.replace(/[ae]$/, ''));
   if (lang === 'tr')
     stems.push(term.replace(/[kpt]$/, (last) => TURKISH_SOFT_CONSONANTS[last] ?? last));
-  return stems.map((stem) => removeDiacritics(normalizeTerm(stem, lang)));
+  return stems.map(getSearchKey);
 }
 
 /** Return whether `word` is a regular inflection of `conceptWord`, ignoring case and accents. */
 export function isInflection(word: string, conceptWord: ConceptWord, lang: Language): boolean {
-  const key = removeDiacritics(normalizeTerm(word, lang));
+  const key = getSearchKey(word);
   return listStems(conceptWord, lang).some(
     (stem) => key.startsWith(stem) && NOUN_SUFFIXES[lang].test(key.slice(stem.length)),
   );
