@@ -44,8 +44,7 @@ export function getConcept(conceptId: string): Concept {
 export function findConcepts(terms: string[], language: Language): Concept[] {
   return terms.flatMap((term) =>
     concepts.filter(
-      ({ words }) =>
-        getMatchKey(words[language].term, language) === getMatchKey(term, language),
+      ({ words }) => getMatchKey(words[language].term, language) === getMatchKey(term, language),
     ),
   );
 }

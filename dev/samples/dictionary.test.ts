@@ -22,7 +22,10 @@ for (const { id, language: lang, blocks } of samplePages) {
     });
 
     assert.ok(tokens.length >= 25);
-    assert.deepEqual(incompleteTokens.map(({ text }) => text), []);
+    assert.deepEqual(
+      incompleteTokens.map(({ text }) => text),
+      [],
+    );
   });
 }
 
@@ -46,23 +49,35 @@ test('the first sentence of every explanation has at most 12 words', () => {
     .flatMap(({ meanings }) => Object.values(meanings))
     .map(({ explanation }) => explanation.split('. ')[0]);
 
-  assert.deepEqual(firstSentences.filter((text) => text.split(' ').length > 12), []);
+  assert.deepEqual(
+    firstSentences.filter((text) => text.split(' ').length > 12),
+    [],
+  );
 });
 
 test('every emoji name exists', () => {
   const names = [...entries, ...concepts].flatMap(({ emoji }) => emoji ?? []);
 
-  assert.deepEqual(names.filter((name) => !hasEmoji(name)), []);
+  assert.deepEqual(
+    names.filter((name) => !hasEmoji(name)),
+    [],
+  );
 });
 
 for (const { id, objects } of sampleScenes) {
   test(`the script of ${id} names the objects in its image`, () => {
-    assert.deepEqual(objects.map(({ conceptId }) => conceptId).sort(), [...sceneScripts[id].conceptIds].sort());
+    assert.deepEqual(
+      objects.map(({ conceptId }) => conceptId).sort(),
+      [...sceneScripts[id].conceptIds].sort(),
+    );
   });
 }
 
 test('a saved word from a sample page keeps its page form and sentence', () => {
   const [{ term, lemma, context, sourceType }] = listSampleSavedWords('fr');
 
-  assert.deepEqual([term, lemma, context, sourceType], ['mijotée', 'mijoter', 'Joue de bœuf mijotée', 'scan']);
+  assert.deepEqual(
+    [term, lemma, context, sourceType],
+    ['mijotée', 'mijoter', 'Joue de bœuf mijotée', 'scan'],
+  );
 });

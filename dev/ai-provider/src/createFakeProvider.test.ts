@@ -5,11 +5,19 @@ import { test } from 'node:test';
 import { createFakeProvider } from './createFakeProvider';
 
 async function startProvider(context, options = {}) {
-  const server = createFakeProvider({ firstTokenDelayMs: 0, tokensPerSecond: Infinity, ...options });
+  const server = createFakeProvider({
+    firstTokenDelayMs: 0,
+    tokensPerSecond: Infinity,
+    ...options,
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => server.close().closeAllConnections());
   const sendRequest = (method, path, body, headers = {}) =>
-    fetch(`http://127.0.0.1:${server.address().port}${path}`, { method, headers, body: JSON.stringify(body) });
+    fetch(`http://127.0.0.1:${server.address().port}${path}`, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+    });
 
   return {
     setMode: (rule, headers) => sendRequest('PUT', '/control/mode', rule, headers),
@@ -38,7 +46,11 @@ test('streams the flags and the explanation before the other keys', async (conte
 
   const reply = JSON.parse(await readDeltas(await provider.requestExplanation('écluse')));
 
-  assert.deepEqual(Object.keys(reply).slice(0, 3), ['is_age_appropriate', 'is_word', 'explanation']);
+  assert.deepEqual(Object.keys(reply).slice(0, 3), [
+    'is_age_appropriate',
+    'is_word',
+    'explanation',
+  ]);
 });
 
 test('ends a stream with a finish reason and the done marker', async (context) => {
@@ -71,7 +83,10 @@ test('the refusing mode streams a refusal', async (context) => {
   const provider = await startProvider(context);
   await provider.setMode({ mode: 'refusing' });
 
-  assert.match(await readDeltas(await provider.requestExplanation('écluse'), 'refusal'), /can’t help/);
+  assert.match(
+    await readDeltas(await provider.requestExplanation('écluse'), 'refusal'),
+    /can’t help/,
+  );
 });
 
 test('a rule with a match leaves other requests alone', async (context) => {
@@ -80,7 +95,10 @@ test('a rule with a match leaves other requests alone', async (context) => {
 
   const responses = await Promise.all(['écluse', 'flâner'].map(provider.requestExplanation));
 
-  assert.deepEqual(responses.map(({ status }) => status), [503, 200]);
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [503, 200],
+  );
 });
 
 test('the normal mode removes the rule with the same match', async (context) => {

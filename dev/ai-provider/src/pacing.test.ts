@@ -9,7 +9,9 @@ function startSchedule({ mock }) {
   mock.method(performance, 'now', () => Date.now());
   const sentTokens = [];
   const pacing = { firstTokenAt: 400, tokensPerSecond: 10 };
-  const cancelTokens = scheduleTokens(['a', 'b', 'c', 'd'], pacing, (token) => sentTokens.push(token));
+  const cancelTokens = scheduleTokens(['a', 'b', 'c', 'd'], pacing, (token) =>
+    sentTokens.push(token),
+  );
   return { sentTokens, cancelTokens };
 }
 

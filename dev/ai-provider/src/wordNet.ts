@@ -56,12 +56,23 @@ function readLine(content: string, startIndex: number): string {
   return content.slice(startIndex, content.indexOf('\n', startIndex));
 }
 
+/** Return where the first line at or after `key` starts, by binary search in the sorted `content`. */
+function findLineStart(content: string, key: string): number {
+  let [low, high] = [0, content.length];
+  while (low < high) {
+    const startIndex = content.lastIndexOf('\n', Math.floor((low + high) / 2) - 1) + 1;
+    const line = readLine(content, startIndex);
+    if (line < key) low = startIndex + line.length + 1;
+    else high = startIndex;
+  }
+  return low;
+}
+
 function listSenses(lemma: string): Sense[] {
   const index = readDatabaseFile('index.sense');
   const prefix = `${lemma.replaceAll(' ', '_')}%`;
   const senses: Sense[] = [];
-  // The index is sorted, so the senses of one lemma are adjacent lines.
-  let startIndex = index.indexOf(`\n${prefix}`) + 1;
+  let startIndex = findLineStart(index, prefix);
   while (index.startsWith(prefix, startIndex)) {
     const line = readLine(index, startIndex);
     const [, byteOffset, senseNumber, tagCount] = line.split(' ');
@@ -77,30 +88,37 @@ function listSenses(lemma: string): Sense[] {
   return senses;
 }
 
-function findCommonestSense(word: string): Sense | undefined {
+function findCommonestSense(word: string, followsArticle: boolean): Sense | undefined {
   const inflectedSenses = INFLECTION_RULES.filter(([suffix]) => suffix.test(word)).flatMap(
     ([suffix, replacement, wordClasses]) =>
       listSenses(word.replace(suffix, replacement)).filter(
         ({ lemma, wordClass }) => lemma.length > 1 && wordClasses.includes(wordClass),
       ),
   );
-  return [...listSenses(IRREGULAR_FORMS.get(word) ?? word), ...inflectedSenses]
+  const senses = [...listSenses(IRREGULAR_FORMS.get(word) ?? word), ...inflectedSenses]
     .filter(({ senseNumber }) => senseNumber === 1)
-    .sort((first, second) => second.tagCount - first.tagCount)[0];
+    .sort((first, second) => second.tagCount - first.tagCount);
+  return senses.find(({ wordClass }) => followsArticle && wordClass !== 'verb') ?? senses[0];
 }
 
 function formatSentence(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1) + (/[.!?]$/.test(text) ? '' : '.');
 }
 
-/** Return the commonest WordNet sense of the English `term`, which may be inflected. */
-export function findWordNetEntry(term: string): DictionaryEntry | undefined {
-  const sense = findCommonestSense(term.toLowerCase().replace(/['’]s$/, ''));
+/**
+ * Return the commonest WordNet sense of the English `term`, which may be inflected.
+ * After an article in `context`, a verb sense is the last choice.
+ */
+export function findWordNetEntry(term: string, context = ''): DictionaryEntry | undefined {
+  const followsArticle = ['the', 'a', 'an'].some((article) =>
+    ` ${context.toLowerCase()}`.includes(` ${article} ${term.toLowerCase()}`),
+  );
+  const sense = findCommonestSense(term.toLowerCase().replace(/['’]s$/, ''), followsArticle);
   if (!sense) return undefined;
 
   const line = readLine(readDatabaseFile(DATA_FILE_NAMES[sense.wordClass]), sense.byteOffset);
   const gloss = line.slice(line.indexOf('| ') + 2).trim();
-  const definition = gloss.replace(/[;:]? ".*/, '');
+  const definition = gloss.replace(/(;|:? ").*/, '');
   const quotedExamples = [...gloss.matchAll(/"([^"]+)"/g)].flatMap(([, quote = '']) => {
     const text = formatSentence(quote);
     const wordForm = text

@@ -13,7 +13,11 @@ function readSample(id) {
   return readFileSync(path.join(__dirname, '../../../samples/images', `${id}.jpg`));
 }
 
-for (const [id, expectedTitle] of [['desk', 'Au bureau'], ['cafe', 'Pause café'], ['park', 'Au parc']]) {
+for (const [id, expectedTitle] of [
+  ['desk', 'Au bureau'],
+  ['cafe', 'Pause café'],
+  ['park', 'Au parc'],
+]) {
   test(`recognises ${id} after a lossy re-encoding`, () => {
     assert.equal(analyseScene(INPUT, encode(decode(readSample(id)), 30).data).title, expectedTitle);
   });
@@ -22,11 +26,17 @@ for (const [id, expectedTitle] of [['desk', 'Au bureau'], ['cafe', 'Pause café'
 test('lists the six objects of the desk in the order of the dialogue', () => {
   const { objects } = analyseScene(INPUT, readSample('desk'));
 
-  assert.deepEqual(objects.map(({ term }) => term), ['lampe', 'plante', 'carnet', 'ordinateur', 'étagère', 'bocal']);
+  assert.deepEqual(
+    objects.map(({ term }) => term),
+    ['lampe', 'plante', 'carnet', 'ordinateur', 'étagère', 'bocal'],
+  );
 });
 
 test('says that the reply to another photo is sample text', () => {
-  assert.match(analyseScene(INPUT, readSample('fr-menu')).opening.translation, /^This is sample text/);
+  assert.match(
+    analyseScene(INPUT, readSample('fr-menu')).opening.translation,
+    /^This is sample text/,
+  );
 });
 
 test('finds no object in a blank photo', () => {

@@ -8,7 +8,15 @@ import { openConversation } from './openConversation';
 function sendReply(reply, lang = 'fr', overrides = {}) {
   const terms = concepts.map(({ words }) => words[lang].term);
   const history = [{ role: 'tutor', text: getConcept('lamp').words[lang].task }];
-  return answerTutorTurn({ lang, explain_lang: 'en', scene_terms: terms, unused_terms: terms, history, reply, ...overrides });
+  return answerTutorTurn({
+    lang,
+    explain_lang: 'en',
+    scene_terms: terms,
+    unused_terms: terms,
+    history,
+    reply,
+    ...overrides,
+  });
 }
 
 for (const lang of ['en', 'tr', 'sv', 'de', 'fr', 'es']) {
@@ -16,7 +24,9 @@ for (const lang of ['en', 'tr', 'sv', 'de', 'fr', 'es']) {
     const failedAnswers = concepts
       .map(({ words }) => words[lang])
       .filter(({ task, answer }) => {
-        const { score } = sendReply(answer.text, lang, { history: [{ role: 'tutor', text: task }] });
+        const { score } = sendReply(answer.text, lang, {
+          history: [{ role: 'tutor', text: task }],
+        });
         return score.task < 10 || score.corrections.length > 0;
       });
 
@@ -38,7 +48,10 @@ for (const [lang, reply, original, suggested] of [
   test(`corrects ${original} to ${suggested}`, () => {
     const { corrections } = sendReply(reply, lang).score;
 
-    assert.deepEqual(corrections.map((correction) => [correction.original, correction.suggested]), [[original, suggested]]);
+    assert.deepEqual(
+      corrections.map((correction) => [correction.original, correction.suggested]),
+      [[original, suggested]],
+    );
   });
 }
 
@@ -51,17 +64,25 @@ test('a reply without a scene word gets a low task score', () => {
 });
 
 test('counts an inflected scene word as used', () => {
-  assert.deepEqual(sendReply('Köpeği ve lambaları görüyorum.', 'tr').used_terms, ['lamba', 'köpek']);
+  assert.deepEqual(sendReply('Köpeği ve lambaları görüyorum.', 'tr').used_terms, [
+    'lamba',
+    'köpek',
+  ]);
 });
 
 test('steers to a word that is still unused', () => {
-  const { translation } = sendReply('Allume la lampe.', 'fr', { unused_terms: ['lampe', 'plante'] });
+  const { translation } = sendReply('Allume la lampe.', 'fr', {
+    unused_terms: ['lampe', 'plante'],
+  });
 
   assert.equal(translation, 'Perfect, thank you! Where shall I put the plant?');
 });
 
 test('asks an open question once every word is used', () => {
-  assert.match(sendReply('Allume la lampe.', 'fr', { unused_terms: ['lampe'] }).translation, /like best/);
+  assert.match(
+    sendReply('Allume la lampe.', 'fr', { unused_terms: ['lampe'] }).translation,
+    /like best/,
+  );
 });
 
 for (const reply of ['Can you switch on the lamp?', 'Je ne comprends pas.']) {
@@ -73,7 +94,15 @@ for (const reply of ['Can you switch on the lamp?', 'Je ne comprends pas.']) {
 test('a new situation starts from another word', () => {
   const scene_terms = sceneScripts.desk.conceptIds.map((id) => getConcept(id).words.en.term);
 
-  const { text } = openConversation({ lang: 'en', explain_lang: 'fr', scene_terms, previous_openings: ['Hi!'] });
+  const { text } = openConversation({
+    lang: 'en',
+    explain_lang: 'fr',
+    scene_terms,
+    previous_openings: ['Hi!'],
+  });
 
-  assert.equal(text, 'I’m your flatmate, and we’re tidying your desk. Where shall I put the plant?');
+  assert.equal(
+    text,
+    'I’m your flatmate, and we’re tidying your desk. Where shall I put the plant?',
+  );
 });

@@ -4,7 +4,14 @@ import { test } from 'node:test';
 import { explainWord } from './explainWord';
 
 function explainTerm(term, overrides = {}) {
-  return explainWord({ term, context: null, lang: 'en', explain_lang: 'en', age_band: 'adult', ...overrides });
+  return explainWord({
+    term,
+    context: null,
+    lang: 'en',
+    explain_lang: 'en',
+    age_band: 'adult',
+    ...overrides,
+  });
 }
 
 test('explains a menu word by its lemma, with the item translated', () => {
@@ -22,7 +29,10 @@ test('has no translation when both languages are equal', () => {
 });
 
 test('says so when an entry exists only in English', () => {
-  assert.match(explainTerm('raie', { lang: 'fr', explain_lang: 'de' }).explanation, /nur auf Englisch/);
+  assert.match(
+    explainTerm('raie', { lang: 'fr', explain_lang: 'de' }).explanation,
+    /nur auf Englisch/,
+  );
 });
 
 test('gives the youngest readers the first sentence alone', () => {
@@ -47,6 +57,10 @@ for (const [term, expectedLemma] of [
   });
 }
 
+test('reads a WordNet word after an article as a noun', () => {
+  assert.equal(explainTerm('steam', { context: 'Let the steam out.' }).part_of_speech, 'noun');
+});
+
 test('corrects a known misspelling', () => {
   assert.equal(explainTerm('recieve').corrected_term, 'receive');
 });
@@ -55,7 +69,10 @@ test('does not find a non-word', () => {
   assert.equal(explainTerm('asdfgh').is_word, false);
 });
 
-for (const [ageBand, expectedFlag] of [['child10_13', false], ['adult', true]]) {
+for (const [ageBand, expectedFlag] of [
+  ['child10_13', false],
+  ['adult', true],
+]) {
   test(`a profanity has is_age_appropriate=${expectedFlag} for ${ageBand}`, () => {
     assert.equal(explainTerm('shit', { age_band: ageBand }).is_age_appropriate, expectedFlag);
   });

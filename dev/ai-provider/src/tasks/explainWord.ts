@@ -47,7 +47,8 @@ export function explainWord(input: ExplainInput): object {
   const correctedTerm = findSpellingCorrection(input.term, lang);
   const term = correctedTerm ?? input.term;
   const knownEntry =
-    findEntry({ term, context, lang }) ?? (lang === 'en' ? findWordNetEntry(term) : undefined);
+    findEntry({ term, context, lang }) ??
+    (lang === 'en' ? findWordNetEntry(term, context ?? '') : undefined);
   if (!knownEntry && isGibberish(term)) return { ...EMPTY_REPLY, is_word: false };
 
   const query = { term, context, lang, explainLang };

@@ -18,8 +18,11 @@ function buildMessage(
 }
 
 function buildHint({ words }: Concept, { lang, explain_lang }: LanguagePair): string {
-  const answerWords = words[lang].answer.text.split(' ');
-  const wordCount = Math.min(MAX_HINT_WORD_COUNT, Math.floor(answerWords.length / 2));
+  const { text, wordForm } = words[lang].answer;
+  const answerWords = text.split(' ');
+  // The hint stops before the scene word, unless that word starts the answer.
+  const sceneWordIndex = answerWords.findIndex((word) => word.includes(wordForm));
+  const wordCount = Math.max(1, Math.min(MAX_HINT_WORD_COUNT, sceneWordIndex));
   const start = answerWords.slice(0, wordCount).join(' ');
   return fillTemplate(phrases.taskHint[explain_lang], { start, term: words[lang].term });
 }
