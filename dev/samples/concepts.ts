@@ -9,6 +9,8 @@ export type Sentence = { text: string; wordForm: string };
 
 export type ConceptWord = {
   term: string;
+  /** Inflections that a sample page uses. */
+  otherForms?: string[];
   article?: string;
   gender?: NonNullable<WordEntry['gender']>;
   ipa: string;

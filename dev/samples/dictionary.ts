@@ -48,11 +48,11 @@ export type EntryQuery = {
 // A JSON import widens `partOfSpeech` and `gender` to string.
 export const pageDictionaries = { de, en, es, fr, sv, tr } as Record<Language, Dictionary>;
 
-export function buildConceptEntry({ emoji, words }: Concept, lang: Language): DictionaryEntry {
-  const { term, article, gender, ipa, example, answer } = words[lang];
+function buildConceptEntry({ emoji, words }: Concept, lang: Language): DictionaryEntry {
+  const { term, otherForms = [], article, gender, ipa, example, answer } = words[lang];
   return {
     lemma: term,
-    forms: [example.wordForm, answer.wordForm],
+    forms: [example.wordForm, answer.wordForm, ...otherForms],
     partOfSpeech: 'noun',
     article,
     gender,
@@ -69,30 +69,41 @@ export function buildConceptEntry({ emoji, words }: Concept, lang: Language): Di
   };
 }
 
-const dictionaries: Record<Language, Dictionary> = mapLanguages((lang) => ({
-  sentences: [
-    ...pageDictionaries[lang].sentences,
-    ...concepts.map(({ words }) => ({
-      text: words[lang].task,
-      translations: mapLanguages((language) => words[language].task),
-    })),
-  ],
-  entries: [
-    ...pageDictionaries[lang].entries,
-    ...concepts.map((concept) => buildConceptEntry(concept, lang)),
-  ],
-}));
-
 function listNormalizedWords(text: string, lang: Language): string[] {
   return splitWords(getMatchKey(text, lang));
 }
 
+/** The key has only the words, so a menu item matches with or without its price. */
+function getSentenceKey(text: string, lang: Language): string {
+  return listNormalizedWords(text, lang).join(' ');
+}
+
+const sensesByForm = mapLanguages((lang) => {
+  const index = new Map<string, DictionaryEntry[]>();
+  const conceptEntries = concepts.map((concept) => buildConceptEntry(concept, lang));
+  for (const entry of [...pageDictionaries[lang].entries, ...conceptEntries]) {
+    const keys = new Set([entry.lemma, ...entry.forms].map((form) => getMatchKey(form, lang)));
+    for (const key of keys) index.set(key, [...(index.get(key) ?? []), entry]);
+  }
+  return index;
+});
+
+const translationsBySentence = mapLanguages((lang) => {
+  const taskSentences = concepts.map(({ words }) => ({
+    text: words[lang].task,
+    translations: mapLanguages((language) => words[language].task),
+  }));
+  return new Map<string, Translations>(
+    [...pageDictionaries[lang].sentences, ...taskSentences].map(({ text, translations }) => [
+      getSentenceKey(text, lang),
+      translations,
+    ]),
+  );
+});
+
 /** Return every sense whose lemma or inflected form is `term`, ignoring case. */
 export function findSenses(term: string, lang: Language): DictionaryEntry[] {
-  const key = getMatchKey(term, lang);
-  return dictionaries[lang].entries.filter(({ lemma, forms }) =>
-    [lemma, ...forms].some((form) => getMatchKey(form, lang) === key),
-  );
+  return sensesByForm[lang].get(getMatchKey(term, lang)) ?? [];
 }
 
 /** Return the sense of `term` that `context` cues, or else its default sense. */
@@ -110,14 +121,6 @@ export function findEntry({
     senses.find(({ contextCues }) => !contextCues) ??
     senses[0]
   );
-}
-
-/** Sentences are compared by their words, so a menu item matches with or without its price. */
-function findSentenceTranslations(text: string, lang: Language): Translations | undefined {
-  const key = listNormalizedWords(text, lang).join(' ');
-  return dictionaries[lang].sentences.find(
-    (sentence) => listNormalizedWords(sentence.text, lang).join(' ') === key,
-  )?.translations;
 }
 
 /** Build the API's form of `entry`, in English if it has no meaning in `query.explainLang`. */
@@ -145,7 +148,9 @@ export function buildWordEntry(entry: DictionaryEntry, query: EntryQuery): WordE
       wordForm,
       translation: pickTranslation(translations),
     })),
-    contextTranslation: context ? pickTranslation(findSentenceTranslations(context, lang)) : null,
+    contextTranslation: pickTranslation(
+      translationsBySentence[lang].get(getSentenceKey(context ?? '', lang)),
+    ),
     correctedTerm: null,
   };
 }

@@ -39,7 +39,7 @@ export function createFakeProvider(options: FakeProviderOptions = {}): Server {
   const streamOptions = { ...DEFAULT_OPTIONS, ...options };
   const modes = createModeRegistry();
 
-  async function routeRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const route = `${request.method} ${request.url}`;
     switch (route) {
       case 'POST /v1/chat/completions':
@@ -72,6 +72,6 @@ export function createFakeProvider(options: FakeProviderOptions = {}): Server {
 
   return createServer((request, response) => {
     allowLoopbackOrigin(request, response);
-    routeRequest(request, response).catch((error: unknown) => sendError(response, error));
+    handleRequest(request, response).catch((error: unknown) => sendError(response, error));
   });
 }

@@ -9,7 +9,7 @@ export function splitTokens(text: string): string[] {
 
 /**
  * Call `sendToken` for each token at its due time on the `performance.now()` clock, and return a
- * function that cancels the rest. Due times are absolute, so a late timer delays no later token.
+ * callback that cancels the rest. Due times are absolute, so a late timer delays no later token.
  */
 export function scheduleTokens(
   tokens: string[],

@@ -12,7 +12,7 @@ export type Mistake = Correction & { kind: keyof typeof phrases.notes };
 const QUESTION_START_PATTERN =
   /^(¿|can |could |where |tu peux |peux-tu |est-ce |où |kann|wo |puedes |kan |var )/i;
 
-function capitalizeWord(word: string, lang: Language): string {
+function toCapitalizedWord(word: string, lang: Language): string {
   return word.charAt(0).toLocaleUpperCase(lang) + word.slice(1);
 }
 
@@ -36,7 +36,7 @@ function findArticleMistake(
   return {
     kind: replacement.reason,
     original: `${article} ${words[nounIndex]}`,
-    suggested: nounIndex === 1 ? capitalizeWord(suggested, lang) : suggested,
+    suggested: nounIndex === 1 ? toCapitalizedWord(suggested, lang) : suggested,
     note: fillTemplate(phrases.notes[replacement.reason][explain_lang], {
       term: noun.term,
       article: replacement.article,
@@ -88,7 +88,7 @@ function findSentenceMistakes(
     mistakes.push({
       kind: 'sentenceCapital',
       original,
-      suggested: capitalizeWord(original, lang),
+      suggested: toCapitalizedWord(original, lang),
       note,
     });
   }
