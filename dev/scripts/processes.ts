@@ -28,13 +28,16 @@ export async function requireFreePorts(ports: Record<string, number>): Promise<v
   }
 }
 
-/** Runs `services` until this process gets a signal. */
+/** Runs `services` until one of them exits or this process gets a signal, then stops them all. */
 export async function runServices(services: Service[]): Promise<never> {
   const { result } = concurrently(services, {
     cwd: ROOT_DIRECTORY,
     prefix: 'name',
     prefixColors: ['auto'],
     padPrefix: true,
+    killOthersOn: ['success', 'failure'],
+    // The Celery worker takes several seconds to act on a second SIGTERM.
+    killSignal: 'SIGKILL',
   });
   const exitCode = await result.then(
     () => 0,

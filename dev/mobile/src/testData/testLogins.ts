@@ -1,5 +1,6 @@
 import { API_URL } from '../../../../apps/mobile/src/api/config';
 import type { SessionTokens } from '../../../../apps/mobile/src/api/types';
+import { signInToProFamily } from './proFamily';
 import { TestAccountApi } from './TestAccountApi';
 
 export type TestLogin = { title: string; description: string; signIn(): Promise<SessionTokens> };
@@ -18,6 +19,11 @@ async function signInToFreeAccount(): Promise<SessionTokens> {
 }
 
 export const TEST_LOGINS: TestLogin[] = [
+  {
+    title: 'Pro family',
+    description: 'Three readers, with words, scenes and a conversation',
+    signIn: signInToProFamily,
+  },
   {
     title: 'Free account',
     description: 'One reader who is learning French',
