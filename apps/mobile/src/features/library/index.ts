@@ -1,3 +1,1 @@
-export function LibraryScreen(): null {
-  return null;
-}
+export { LibraryScreen } from './screens/LibraryScreen';

@@ -1,3 +1,1 @@
-export function PracticeScreen(): null {
-  return null;
-}
+export { PracticeScreen } from './screens/PracticeScreen';

@@ -70,7 +70,7 @@ export function useWordSync(): void {
 }
 
 /** Return a function that syncs the active profile at once, rejected changes included. */
-export function useRetrySync(): () => Promise<boolean> {
+export function useSyncNow(): () => Promise<boolean> {
   const { files } = usePorts();
   const scope = useProfileScope();
   const { isReadOnly } = useActiveProfile();

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, IconButton, Tag, Text, Touchable } from '../../../components';
+import {
+  formatHeadword,
+  getShortMeaning,
+  useDeleteWord,
+  WordThumbnail,
+} from '../../../components/words';
+import { useActiveProfile } from '../../../stores/activeProfile';
+import type { ReviewState, SavedWord } from '../../../stores/savedWords';
+import { spacing, type Tone } from '../../../theme';
+import { SwipeToDelete } from './SwipeToDelete';
+
+const STATE_TONES: Record<ReviewState, Tone> = {
+  new: 'primary',
+  learning: 'warning',
+  known: 'success',
+};
+
+/** Below this window width, at the default text size, the tag moves under the meaning. */
+const MIN_INLINE_TAG_WIDTH = 360;
+
+export function WordRow({ word }: { word: SavedWord }) {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const { isReadOnly } = useActiveProfile();
+  const deleteWord = useDeleteWord();
+  const { width, fontScale } = useWindowDimensions();
+  const isTagInline = width / fontScale >= MIN_INLINE_TAG_WIDTH;
+  const headword = formatHeadword(word);
+  const tag = <Tag label={t(`states.${word.reviewState}`)} tone={STATE_TONES[word.reviewState]} />;
+
+  return (
+    <SwipeToDelete itemId={word.id} isEnabled={!isReadOnly} onDelete={() => deleteWord(word)}>
+      <Card style={styles.card}>
+        <Touchable
+          accessibilityActions={
+            isReadOnly ? [] : [{ name: 'delete', label: t('row.delete', { word: headword }) }]
+          }
+          onAccessibilityAction={() => deleteWord(word)}
+          onPress={() => navigation.navigate('WordDetail', { savedWordId: word.id })}
+          style={styles.word}
+        >
+          <WordThumbnail word={word} />
+          <View style={styles.labels}>
+            <Text weight="semibold" language={word.lang} style={styles.headword}>
+              {headword}
+            </Text>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              language={word.explainLang}
+              numberOfLines={2}
+            >
+              {getShortMeaning(word)}
+            </Text>
+            {!isTagInline && <View style={styles.stackedTag}>{tag}</View>}
+          </View>
+          {isTagInline && <View>{tag}</View>}
+        </Touchable>
+        <IconButton
+          icon="school"
+          label={t('row.practise', { word: headword })}
+          variant="tonal"
+          size={36}
+          onPress={() => navigation.navigate('Practice', { wordId: word.id })}
+        />
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.sm },
+  word: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  labels: { flex: 1 },
+  headword: { fontSize: 17 },
+  stackedTag: { flexDirection: 'row', marginTop: spacing.xs },
+});

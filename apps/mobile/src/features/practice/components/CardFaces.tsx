@@ -1,0 +1,165 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  Divider,
+  HighlightedText,
+  SpeakButton,
+  Text,
+  useAnnouncement,
+} from '../../../components';
+import {
+  formatHeadword,
+  getShortMeaning,
+  useWordImageSource,
+  WordImage,
+} from '../../../components/words';
+import { useActiveProfile } from '../../../stores/activeProfile';
+import type { SavedWord } from '../../../stores/savedWords';
+import { radius, shadows, spacing, useAppTheme } from '../../../theme';
+
+const MAX_PICTURE_SIZE = 168;
+/** A longer headword is set one size smaller, so that it fits a narrow card. */
+const LONG_HEADWORD_LENGTH = 14;
+
+type FaceProps = { word: SavedWord };
+type FrontProps = FaceProps & { onReveal: () => void };
+
+function Picture({ word }: FaceProps) {
+  const { colors } = useAppTheme();
+  const size = Math.min(MAX_PICTURE_SIZE, useWindowDimensions().height * 0.2);
+  if (!useWordImageSource(word)) return null;
+  return (
+    <View style={[styles.picture, { backgroundColor: colors.surface }]}>
+      <WordImage word={word} size={size} />
+    </View>
+  );
+}
+
+function Headword({ word }: FaceProps) {
+  const { t } = useTranslation();
+  const { ageBand } = useActiveProfile();
+  const headword = formatHeadword(word);
+  const hasIpa = word.ipa && (ageBand === 'adult' || ageBand === 'teen14_17');
+  return (
+    <View style={styles.labels}>
+      <Text
+        role="heading"
+        variant={headword.length > LONG_HEADWORD_LENGTH ? 'title' : 'headword'}
+        align="center"
+        language={word.lang}
+      >
+        {headword}
+      </Text>
+      <View style={styles.pronunciation}>
+        <Text color="textSecondary" align="center" style={styles.shrinkable}>
+          {hasIpa ? `/${word.ipa}/` : t(`partsOfSpeech.${word.partOfSpeech}`)}
+        </Text>
+        <SpeakButton text={headword} language={word.lang} variant="tonal" size={36} />
+      </View>
+    </View>
+  );
+}
+
+function Sentence({ word, text, wordForm }: FaceProps & { text: string; wordForm: string | null }) {
+  return (
+    <HighlightedText
+      text={text}
+      highlight={wordForm}
+      color="textSecondary"
+      align="center"
+      language={word.lang}
+    />
+  );
+}
+
+type RevealAreaProps = { prompt: string; onReveal: () => void; children: ReactNode };
+
+/** Not a control for screen readers, which use the Show answer button and must read its content. */
+function RevealArea({ prompt, onReveal, children }: RevealAreaProps) {
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onReveal} style={styles.face}>
+      <Text variant="secondary" weight="medium" color="primary" align="center">
+        {prompt}
+      </Text>
+      {children}
+    </Pressable>
+  );
+}
+
+export function WordFront({ word, onReveal }: FrontProps) {
+  const { t } = useTranslation('practice');
+  useAnnouncement(formatHeadword(word));
+  return (
+    <RevealArea prompt={t('meaningPrompt')} onReveal={onReveal}>
+      <Headword word={word} />
+      {word.context && <Sentence word={word} text={word.context} wordForm={word.term} />}
+    </RevealArea>
+  );
+}
+
+export function MeaningFront({ word, onReveal }: FrontProps) {
+  const { t } = useTranslation(['practice', 'common']);
+  const meaning = getShortMeaning(word);
+  const language = t(`common:languages.${word.lang}`);
+  useAnnouncement(meaning);
+  return (
+    <RevealArea prompt={t('wordPrompt', { language })} onReveal={onReveal}>
+      <Picture word={word} />
+      <Text
+        role="heading"
+        variant={word.translation ? 'title' : 'explanation'}
+        align="center"
+        language={word.explainLang}
+      >
+        {meaning}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t(`common:partsOfSpeech.${word.partOfSpeech}`)}
+      </Text>
+    </RevealArea>
+  );
+}
+
+export function CardBack({ word }: FaceProps) {
+  const sentence = word.context ? { text: word.context, wordForm: word.term } : word.examples[0];
+  useAnnouncement(`${formatHeadword(word)}: ${getShortMeaning(word)}`);
+  return (
+    <View aria-live="polite" style={styles.face}>
+      <Picture word={word} />
+      <Headword word={word} />
+      <Divider />
+      <View style={styles.labels}>
+        {word.translation && (
+          <Text variant="section" color="primary" align="center" language={word.explainLang}>
+            {word.translation}
+          </Text>
+        )}
+        <Text variant="explanation" align="center" language={word.explainLang}>
+          {word.explanation}
+        </Text>
+      </View>
+      {sentence && <Sentence word={word} text={sentence.text} wordForm={sentence.wordForm} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  picture: {
+    alignSelf: 'center',
+    padding: 5,
+    borderRadius: radius.hero,
+    transform: [{ rotate: '-3deg' }],
+    ...shadows.raised,
+  },
+  labels: { gap: spacing.xs },
+  pronunciation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  shrinkable: { flexShrink: 1 },
+});
