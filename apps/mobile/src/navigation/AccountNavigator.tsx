@@ -44,7 +44,12 @@ export function AccountNavigator() {
         {profile && (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />
-            <Stack.Screen name="Practice" component={PracticeScreen} />
+            {/* As a modal it has no back swipe on iOS to compete with the cards. */}
+            <Stack.Screen
+              name="Practice"
+              component={PracticeScreen}
+              options={{ presentation: 'fullScreenModal' }}
+            />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="WordDetail" component={WordDetailScreen} />
               <Stack.Screen name="TermEditor" component={TermEditorScreen} />

@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { LibraryScreen } from '../features/library';
 import { LookupScreen } from '../features/lookup';
 import { ScanScreen } from '../features/scan';
-import { SceneCaptureScreen } from '../features/scenes';
+import { SceneCaptureScreen, SceneList } from '../features/scenes';
 import { SettingsScreen } from '../features/settings';
 import { useWordImageDownloads } from '../features/wordDetail';
 import type { TabParamList } from '../routes';
@@ -11,6 +11,10 @@ import { isAdult, useActiveProfile } from '../stores/activeProfile';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
+
+function LibraryTab() {
+  return <LibraryScreen scenesContent={<SceneList />} />;
+}
 
 export function HomeTabs() {
   const hasScenes = isAdult(useActiveProfile());
@@ -23,7 +27,7 @@ export function HomeTabs() {
       <Tabs.Screen name="Scan" component={ScanScreen} />
       <Tabs.Screen name="Lookup" component={LookupScreen} />
       {hasScenes && <Tabs.Screen name="SceneCapture" component={SceneCaptureScreen} />}
-      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Library" component={LibraryTab} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

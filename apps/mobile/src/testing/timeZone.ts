@@ -1,7 +1,7 @@
-import { runInThisContext } from 'node:vm';
-
 // A test file gets a copy of `process`, and only the original's TZ reaches the Date class.
-const { env } = runInThisContext('process') as { env: Record<string, string | undefined> };
+const { env } = jest.requireActual('node:vm').runInThisContext('process') as {
+  env: Record<string, string | undefined>;
+};
 
 /** Return the result of `run` with the device in the IANA zone `timeZone`. */
 export function runInTimeZone<Result>(timeZone: string, run: () => Result): Result {

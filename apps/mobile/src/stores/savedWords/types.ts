@@ -1,4 +1,5 @@
-import type { SyncedWord, WordChange, WordEntry } from '../../api/types';
+import type { components } from '../../api/schema';
+import type { SyncedWord, WordEntry } from '../../api/types';
 
 export type ReviewState = SyncedWord['reviewState'];
 export type SourceType = SyncedWord['sourceType'];
@@ -28,15 +29,8 @@ export type NewWord = { entry: WordEntry; sourceType: SourceType } & Partial<
 
 export type WordUpdate = Partial<Review & Pick<SavedWord, 'imageId' | 'imagePath'>>;
 
-export type SyncRequest = { cursor: number; changes: WordChange[] };
-
-export type SyncResponse = {
-  cursor: number;
-  hasMore: boolean;
-  isReset: boolean;
-  changes: WordChange[];
-  rejected: { id: string }[];
-};
+export type SyncRequest = components['schemas']['WordSyncRequest'];
+export type SyncResponse = components['schemas']['WordSyncResponse'];
 
 /** The subset of AsyncStorage that saved words need. */
 export type KeyValueStorage = {

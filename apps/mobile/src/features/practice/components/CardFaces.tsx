@@ -2,13 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  Divider,
-  HighlightedText,
-  SpeakButton,
-  Text,
-  useAnnouncement,
-} from '../../../components';
+import { Divider, HighlightedText, SpeakButton, Text, useAnnouncement } from '../../../components';
 import {
   formatHeadword,
   getShortMeaning,

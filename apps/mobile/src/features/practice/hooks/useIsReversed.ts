@@ -1,9 +1,5 @@
 import { showErrorSnackbar } from '../../../components';
-import {
-  defineStoredValue,
-  updateStoredValue,
-  useStoredValue,
-} from '../../../storage/storedValue';
+import { defineStoredValue, updateStoredValue, useStoredValue } from '../../../storage/storedValue';
 import { useProfileScope } from '../../../stores/activeProfile';
 
 const getStoredDirection = defineStoredValue('isPracticeReversed', false);

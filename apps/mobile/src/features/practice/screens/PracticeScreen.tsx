@@ -20,7 +20,9 @@ function Review({ initialWords }: { initialWords: readonly SavedWord[] }) {
     useReviewSession(initialWords);
   const word = session.words[session.answers.length];
   if (word) {
-    return <ReviewCards session={session} word={word} onAnswer={submitAnswer} onUndo={undoAnswer} />;
+    return (
+      <ReviewCards session={session} word={word} onAnswer={submitAnswer} onUndo={undoAnswer} />
+    );
   }
   return (
     <ReviewSummary
