@@ -21,22 +21,22 @@ function listPlaceholders(language) {
   );
 }
 
-function subtract(items, excludedItems) {
+function omitItems(items, excludedItems) {
   return items.filter((item) => !excludedItems.includes(item));
 }
 
 describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language) => {
   test('has every English key', () => {
-    expect(subtract(listKeys('en'), listKeys(language))).toEqual([]);
+    expect(omitItems(listKeys('en'), listKeys(language))).toEqual([]);
   });
 
   test('has no key that English lacks', () => {
-    expect(subtract(listKeys(language), listKeys('en'))).toEqual([]);
+    expect(omitItems(listKeys(language), listKeys('en'))).toEqual([]);
   });
 
   test('uses the same placeholders as English', () => {
-    expect(subtract(listPlaceholders('en'), listPlaceholders(language))).toEqual([]);
-    expect(subtract(listPlaceholders(language), listPlaceholders('en'))).toEqual([]);
+    expect(omitItems(listPlaceholders('en'), listPlaceholders(language))).toEqual([]);
+    expect(omitItems(listPlaceholders(language), listPlaceholders('en'))).toEqual([]);
   });
 });
 
@@ -47,7 +47,7 @@ describe.each(LANGUAGES)('%s', (language) => {
       .filter((key) => PLURAL_SUFFIX.test(key))
       .flatMap((key) => ['_one', '_other'].map((suffix) => key.replace(PLURAL_SUFFIX, suffix)));
 
-    expect(subtract(expectedKeys, keys)).toEqual([]);
+    expect(omitItems(expectedKeys, keys)).toEqual([]);
   });
 
   test('has no empty message', () => {

@@ -19,14 +19,20 @@ const NARROW_WINDOW_WIDTH = 360;
 /** A capsule that floats over the screens, which clear it with `useTabBarInset`. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   const bottom = useBottomInset();
-  const margin = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? spacing.sm : spacing.lg;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const margin = isNarrow ? spacing.sm : spacing.lg;
 
   return (
     <View
       role="tablist"
-      style={[styles.bar, { bottom, left: margin, right: margin, backgroundColor: colors.surface }]}
+      style={[
+        styles.bar,
+        { bottom, left: margin, right: margin, backgroundColor: colors.surface },
+        // A shadow does not separate the bar from dark cards that scroll under it.
+        isDark && { borderWidth: 1, borderColor: colors.outline },
+      ]}
     >
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabParamList];
@@ -60,6 +66,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
+              style={isNarrow && styles.narrowLabel}
             >
               {t(labelKey)}
             </Text>
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
   },
   // Tabs are equal until a label is wider than the indicator; that tab then takes more room.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.1 },
   indicator: {
     width: 52,
     height: 30,

@@ -4,7 +4,7 @@ export const illustrations = {
   camera: require('../../../assets/illustrations/camera.png'),
   chat: require('../../../assets/illustrations/speech-balloon.png'),
   cup: require('../../../assets/illustrations/hot-beverage.png'),
-  error: require('../../../assets/illustrations/electric-plug.png'),
+  error: require('../../../assets/illustrations/adhesive-bandage.png'),
   gem: require('../../../assets/illustrations/gem-stone.png'),
   grownUp: require('../../../assets/illustrations/teddy-bear.png'),
   hourglass: require('../../../assets/illustrations/hourglass-not-done.png'),

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
-  action: { justifyContent: 'center', maxWidth: '100%' },
+  action: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.md },
   link: { textDecorationLine: 'underline' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { radius, spacing, useAppTheme } from '../../theme';
 import { Text } from '../content/Text';
@@ -20,10 +21,13 @@ export function Dialog({ isVisible, onClose, title, children }: DialogProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  // PaperProvider follows the reduced motion setting only when it is given no theme.
+  const animation = { scale: useReducedMotion() ? 0 : 1 };
   return (
     <Portal>
       <Modal
         visible={isVisible}
+        theme={{ animation }}
         onDismiss={onClose}
         overlayAccessibilityLabel={t('actions.close')}
         style={[styles.frame, { paddingBottom: keyboardHeight + spacing.gutter }]}

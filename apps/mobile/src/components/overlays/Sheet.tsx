@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -22,7 +22,9 @@ type Props = {
   children: ReactNode;
 };
 
-const TALL_SNAP_POINTS = ['94%'];
+const TALL_SNAP_POINTS = ['90%'];
+/** A footer that takes more of the window, as with large text, scrolls with the content. */
+const MAX_PINNED_FOOTER_RATIO = 0.35;
 const ANIMATION_CONFIG = { duration: durations.long };
 
 /** The whole content of a `transparentModal` route. Closing it goes back. */
@@ -38,6 +40,7 @@ export function Sheet({
   const navigation = useNavigation();
   const topInset = useTopInset();
   const bottomInset = useBottomInset();
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
@@ -45,6 +48,24 @@ export function Sheet({
 
   // Without dragging, the route's `usePreventRemove` must be able to keep the sheet on screen.
   const requestClose = () => (canDragToClose ? sheetRef.current?.close() : navigation.goBack());
+
+  const isFooterPinned = !footer || footerHeight < windowHeight * MAX_PINNED_FOOTER_RATIO;
+  const footerView = footer && (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        isFooterPinned ? styles.pinnedFooter : styles.scrollingFooter,
+        {
+          paddingBottom: bottomInset,
+          backgroundColor: colors.surface,
+          boxShadow: `0 -6px 6px ${colors.surface}`,
+        },
+      ]}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <View
@@ -92,19 +113,13 @@ export function Sheet({
                 contentContainerStyle={[styles.content, height === 'tall' && styles.tallContent]}
               >
                 {children}
-                <View style={{ height: footer ? footerHeight : bottomInset }} />
+                {isFooterPinned ? (
+                  <View style={{ height: footer ? footerHeight : bottomInset }} />
+                ) : (
+                  footerView
+                )}
               </BottomSheetScrollView>
-              {footer && (
-                <View
-                  onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-                  style={[
-                    styles.footer,
-                    { paddingBottom: bottomInset, backgroundColor: colors.surface },
-                  ]}
-                >
-                  {footer}
-                </View>
-              )}
+              {isFooterPinned && footerView}
             </View>
           </BottomSheet>
         </View>
@@ -118,11 +133,9 @@ const styles = StyleSheet.create({
   frame: { flex: 1, pointerEvents: 'box-none' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   tallContent: { flexGrow: 1 },
+  pinnedFooter: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  scrollingFooter: { marginHorizontal: -spacing.gutter },
   footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
