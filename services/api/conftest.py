@@ -1,5 +1,7 @@
 import pytest
 from django.core.cache import cache
+from django.test import Client
+from django.utils import translation
 from rest_framework.test import APIClient
 
 from tests.mock_provider import MockProvider
@@ -27,6 +29,8 @@ def isolated_storage(settings, tmp_path):
     settings.DEV_STATE_DIRECTORY = tmp_path
     settings.MEDIA_ROOT = tmp_path / "media"
     cache.clear()
+    # A request leaves its language active in the test thread.
+    translation.deactivate()
 
 
 @pytest.fixture
@@ -57,3 +61,10 @@ def other_client(other_profile):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def staff_client(db):
+    client = Client()
+    client.force_login(AccountFactory(is_staff=True, is_superuser=True))
+    return client

@@ -50,7 +50,7 @@ AI_IMAGE_API_KEY = env.str(
 )
 AI_IMAGE_MODEL = env.str("AI_IMAGE_MODEL")
 
-PURCHASE_VERIFIER: str | None = env.str("PURCHASE_VERIFIER", default=None)
+PURCHASE_VERIFIER = env.str("PURCHASE_VERIFIER", default="")
 
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))
 STORAGES = {

@@ -35,12 +35,12 @@ CACHES = {
 }
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 
-QUEUE_DIRECTORY = DEV_STATE_DIRECTORY / "queue"
+QUEUE_DIRECTORY = DEV_STATE_DIRECTORY / "queue" / "messages"
 CELERY_BROKER_URL = "filesystem://"
 CELERY_BROKER_TRANSPORT_OPTIONS = {
-    "data_folder_in": str(QUEUE_DIRECTORY / "messages"),
-    "data_folder_out": str(QUEUE_DIRECTORY / "messages"),
-    "control_folder": str(QUEUE_DIRECTORY / "control"),
+    "data_folder_in": str(QUEUE_DIRECTORY),
+    "data_folder_out": str(QUEUE_DIRECTORY),
+    "control_folder": str(QUEUE_DIRECTORY.with_name("control")),
     "polling_interval": 0.1,
 }
 CELERY_WORKER_ENABLE_REMOTE_CONTROL = False

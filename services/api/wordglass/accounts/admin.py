@@ -9,7 +9,7 @@ admin.site.site_header = "Wordglass administration"
 admin.site.site_title = "Wordglass"
 admin.site.site_url = None
 # Staff have no passwords; they sign in with an emailed code.
-admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign,no-untyped-call]
+admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign]
 
 
 @admin.register(Account)

@@ -26,7 +26,7 @@ class AccountManager(BaseUserManager["Account"]):
         return account
 
     def create_superuser(self, email: str, password: str | None = None) -> "Account":
-        """Called by `createsuperuser`. `password` is ignored: staff sign in with an emailed code."""
+        """Called by `createsuperuser`. `password` is ignored: staff sign in with a code."""
         return self.create(email=email.lower(), is_staff=True, is_superuser=True)
 
 

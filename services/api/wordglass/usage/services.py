@@ -60,7 +60,7 @@ def execute_metered_request(
 def reserve_metered_request(
     *, profile: Profile, request_id: UUID, quota: Quota, parameters: Mapping[str, object]
 ) -> MeteredRequest:
-    """Return a new pending request with its quota reserved, or the completed one of `request_id`."""
+    """Return a new pending request that holds quota, or the completed one of `request_id`."""
     account = lock_account(account_id=profile.account_id)
     # Read again under the lock: the profile may have been deleted since the caller loaded it.
     profile = get_profile(account=account, profile_id=profile.id)

@@ -1,4 +1,3 @@
-from pathlib import Path
 from typing import Any
 
 import psycopg
@@ -20,8 +19,7 @@ class Command(BaseCommand):
                 f"with a role that can create databases ({reason})."
             ) from None
         call_command("migrate", verbosity=0)
-        queue_directory = Path(settings.CELERY_BROKER_TRANSPORT_OPTIONS["data_folder_in"])
-        queue_directory.mkdir(parents=True, exist_ok=True)
+        settings.QUEUE_DIRECTORY.mkdir(parents=True, exist_ok=True)
 
 
 def create_database(name: str) -> None:
