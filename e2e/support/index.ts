@@ -4,6 +4,7 @@ import { createInstance, type TFunction } from 'i18next';
 import { resources } from '../../apps/mobile/src/i18n/locales';
 import { AppDriver } from './AppDriver';
 import { PROVIDER_URL } from './environment';
+import { LookupDriver } from './LookupDriver';
 import { NetworkDriver } from './NetworkDriver';
 import { capturePage } from './screenCapture';
 
@@ -16,6 +17,7 @@ type ProviderMode = 'normal' | 'slow' | 'malformed' | 'refusing' | 'unavailable'
 
 type Fixtures = {
   app: AppDriver;
+  lookup: LookupDriver;
   network: NetworkDriver;
   /** Translates into the interface language, which follows the `locale` option. */
   t: TFunction;
@@ -37,6 +39,8 @@ export const test = base.extend<Fixtures>({
   },
 
   app: ({ page }, use) => use(new AppDriver(page)),
+
+  lookup: ({ page, t }, use) => use(new LookupDriver(page, t)),
 
   network: async ({ page }, use) => use(await NetworkDriver.attach(page)),
 

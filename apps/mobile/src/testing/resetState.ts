@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { queryClient } from '../api/queryClient';
 import { useSnackbarStore } from '../components/overlays/snackbar';
@@ -9,6 +10,9 @@ import { closeSavedWordsStores } from '../stores/savedWords/registry';
 import { useSessionStore } from '../stores/session';
 import { apiMock, authMock } from './apiMock';
 import { ACCOUNT_ID } from './factories';
+
+// A file's first render loads modules, which can take longer than the default of one second.
+configure({ asyncUtilTimeout: 10_000 });
 
 // Garbage collection timers would keep the test process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();

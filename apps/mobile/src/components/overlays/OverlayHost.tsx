@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { SnackbarHost } from './SnackbarHost';
@@ -12,8 +13,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
     <Portal.Host>
-      {children}
+      {/* A modal view hides its siblings from VoiceOver, so the snackbar must not be one. */}
+      <View collapsable={false} style={styles.content}>
+        {children}
+      </View>
       {isFocused && <SnackbarHost />}
     </Portal.Host>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

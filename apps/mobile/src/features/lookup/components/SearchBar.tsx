@@ -7,7 +7,7 @@ import { MAX_TERM_LENGTH } from '../../../stores/lookups';
 import { shadows, spacing, useAppTheme } from '../../../theme';
 import type { LookupForm } from '../hooks/useLookupForm';
 
-export function SearchBar({ form, languageChip }: { form: LookupForm; languageChip: ReactNode }) {
+export function SearchBar({ form, leading }: { form: LookupForm; leading: ReactNode }) {
   const { t } = useTranslation('lookup');
   const { colors } = useAppTheme();
   return (
@@ -25,7 +25,7 @@ export function SearchBar({ form, languageChip }: { form: LookupForm; languageCh
       spellCheck={false}
       returnKeyType="search"
       submitBehavior="submit"
-      leading={languageChip}
+      leading={leading}
       trailing={
         <IconButton
           icon="arrow-forward"
@@ -34,7 +34,11 @@ export function SearchBar({ form, languageChip }: { form: LookupForm; languageCh
           onPress={form.submit}
         />
       }
-      boxStyle={[styles.box, { borderColor: colors.surface }]}
+      boxStyle={[
+        styles.box,
+        Boolean(leading) && styles.boxWithLeading,
+        { borderColor: colors.surface },
+      ]}
     />
   );
 }
@@ -42,9 +46,9 @@ export function SearchBar({ form, languageChip }: { form: LookupForm; languageCh
 const styles = StyleSheet.create({
   box: {
     gap: spacing.sm,
-    paddingLeft: spacing.sm,
     paddingRight: spacing.sm,
     paddingVertical: 6,
     ...shadows.card,
   },
+  boxWithLeading: { paddingLeft: spacing.sm },
 });

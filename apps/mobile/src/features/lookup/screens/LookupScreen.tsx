@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   LanguageChip,
@@ -19,30 +19,29 @@ import { RecentLookupList } from '../components/RecentLookupList';
 import { SearchBar } from '../components/SearchBar';
 import { useLookupForm } from '../hooks/useLookupForm';
 
+/** In a narrower window, measured in unscaled text, the chip would leave no room to type. */
+const MIN_WIDTH_FOR_INLINE_CHIP = 360;
+
 export function LookupScreen() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const [language, setLanguage] = useWordLanguage();
   const deferredLookups = useDeferredLookups() ?? [];
   const form = useLookupForm(language);
 
+  const isChipInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_CHIP;
+  const languageChip = <LanguageChip value={language} onChange={setLanguage} />;
   return (
-    <Screen
-      header={
-        <>
-          <ScreenTitle title={t('tabs.lookup')} trailing={<ProfileButton />} />
-          <SearchBar
-            form={form}
-            languageChip={<LanguageChip value={language} onChange={setLanguage} />}
-          />
-        </>
-      }
-    >
-      {isOnline ? (
-        <RemainingQuota quota="lookups" isAlwaysVisible style={styles.quota} />
-      ) : (
-        <OfflineBanner form={form} />
+    <Screen header={<ScreenTitle title={t('tabs.lookup')} trailing={<ProfileButton />} />}>
+      <SearchBar form={form} leading={isChipInline && languageChip} />
+      {(isOnline || !isChipInline) && (
+        <View style={styles.details}>
+          {!isChipInline && languageChip}
+          {isOnline && <RemainingQuota quota="lookups" isAlwaysVisible style={styles.quota} />}
+        </View>
       )}
+      {!isOnline && <OfflineBanner form={form} />}
       <ReadOnlyBanner />
       {deferredLookups.length > 0 && <DeferredLookupList lookups={deferredLookups} />}
       <RecentLookupList currentLanguage={language} />
@@ -50,4 +49,7 @@ export function LookupScreen() {
   );
 }
 
-const styles = StyleSheet.create({ quota: { marginLeft: spacing.xs } });
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  quota: { flex: 1, minWidth: 120, marginLeft: spacing.xs },
+});
