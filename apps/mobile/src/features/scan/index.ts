@@ -1,3 +1,1 @@
-export function ScanScreen(): null {
-  return null;
-}
+export { ScanScreen } from './screens/ScanScreen';

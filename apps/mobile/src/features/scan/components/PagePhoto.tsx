@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+import type { Photo } from '../../../ports';
+import type { PageToken } from '../../../text/types';
+import { spacing } from '../../../theme';
+import { findNearestToken, type Point, type Size } from '../hitTesting';
+import type { PageViewProps } from './pageViewProps';
+import { WordBoxes } from './WordBoxes';
+
+const MAX_SCALE = 8;
+const MAX_TAP_MOVEMENT = 10;
+/** Shorter than ResumableZoom's own long press, which would otherwise cancel this one. */
+const LONG_PRESS_DURATION_MS = 400;
+
+export function PagePhoto({
+  photo,
+  page,
+  savedTokens,
+  selectedToken,
+  onTokenPress,
+  onTokenLongPress,
+}: PageViewProps & { photo: Photo }) {
+  const { t } = useTranslation('scan');
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const [viewportSize, setViewportSize] = useState<Size>({ width: 0, height: 0 });
+  const photoSize = fitContainer(photo.width / photo.height, {
+    width: viewportSize.width,
+    height: Math.max(viewportSize.height - spacing.md, 0),
+  });
+
+  // A taller panel shrinks the viewport, which can leave the translation out of bounds.
+  useEffect(() => zoomRef.current?.reset(false), [photoSize.width]);
+
+  function selectToken(point: Point, onToken: (token: PageToken) => void): void {
+    if (!zoomRef.current) return;
+    const layout = { ...zoomRef.current.getState(), viewportSize, photoSize };
+    const token = findNearestToken(page.tokens, point, layout);
+    if (token) onToken(token);
+  }
+
+  // ResumableZoom's own tap waits 500 ms for a second tap, so taps are recognized outside it.
+  const tap = Gesture.Tap()
+    .withTestId('page-tap')
+    .maxDistance(MAX_TAP_MOVEMENT)
+    .runOnJS(true)
+    .onStart((point) => selectToken(point, onTokenPress));
+  const longPress = Gesture.LongPress()
+    .withTestId('page-long-press')
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .runOnJS(true)
+    .onStart((point) => selectToken(point, onTokenLongPress));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(tap, longPress)}>
+      <View
+        testID="page-viewport"
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
+        style={styles.viewport}
+      >
+        <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} tapsEnabled={false} extendGestures>
+          <View testID="page-photo" style={photoSize}>
+            {/* A disk cache would keep the photo after its file is deleted. */}
+            <Image
+              source={photo.uri}
+              accessible
+              accessibilityLabel={t('photo')}
+              cachePolicy="none"
+              allowDownscaling={false}
+              contentFit="fill"
+              pointerEvents="none"
+              style={StyleSheet.absoluteFill}
+            />
+            {page.tokens.length > 0 && (
+              <WordBoxes
+                photoSize={photo}
+                tokens={page.tokens}
+                savedTokens={savedTokens}
+                selectedToken={selectedToken}
+              />
+            )}
+          </View>
+        </ResumableZoom>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getSamplePath, test } from '../support';
+import { getWordPosition, tapWord } from '../support/scannedPage';
+
+function takePhoto(page: Page) {
+  return page.getByRole('button', { name: 'Take photo' }).click();
+}
+
+function getWordDetail(page: Page) {
+  return page.getByRole('dialog', { name: 'Word detail' });
+}
+
+/** Moves two fingers apart around `center`, which zooms in about threefold. */
+async function pinchOpen(page: Page, center: { x: number; y: number }) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (offset: number) => [
+    { id: 0, x: center.x - offset, y: center.y },
+    { id: 1, x: center.x + offset, y: center.y },
+  ];
+  for (let offset = 20; offset <= 100; offset += 10) {
+    const type = offset === 20 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: getTouchPoints(offset) });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('check 4: a tapped word of a scanned menu is explained with examples', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+
+  await takePhoto(page);
+  await expect(page.getByTestId('word-boxes')).toBeVisible();
+  await tapWord(page, 'fr-menu', 'mijotée');
+
+  await expect(getWordDetail(page).getByText('Joue de bœuf mijotée')).toBeVisible();
+  await expect(getWordDetail(page).getByText(/slowly/)).toBeVisible();
+  await expect(getWordDetail(page).getByRole('heading', { name: 'Examples' })).toBeVisible();
+});
+
+test('check 5: with the camera denied, Scan explains why and imports a photo', async ({
+  page,
+  app,
+}) => {
+  await app.open({ controls: { cameraAccess: 'denied' } });
+
+  await expect(page.getByText(/needs the camera to find the words/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  const importButton = page.getByRole('button', { name: 'Import from photos' });
+  await app.importPhoto(importButton, getSamplePath('fr-menu'));
+
+  await expect(page.getByTestId('word-boxes')).toBeVisible({ timeout: 90_000 });
+});
+
+test('a tap selects the word under the finger after zooming in', async ({ page, app }) => {
+  await app.open();
+  await takePhoto(page);
+
+  await pinchOpen(page, await getWordPosition(page, 'fr-menu', 'beurre'));
+  await expect
+    .poll(async () => (await page.getByTestId('page-photo').boundingBox())?.width)
+    .toBeGreaterThan(700);
+  await tapWord(page, 'fr-menu', 'bœuf');
+
+  await expect(getWordDetail(page).getByRole('heading', { name: /bœuf/ })).toBeVisible();
+});
+
+test('a scan survives a change of tab', async ({ page, app }) => {
+  await app.open();
+  await takePhoto(page);
+  await page.getByTestId('word-boxes').waitFor();
+
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('tab', { name: 'Scan' }).click();
+
+  await expect(page.getByTestId('word-boxes')).toBeVisible();
+});
