@@ -1,0 +1,2 @@
+export { SceneMenu } from './SceneMenu';
+export { SceneThumbnail } from './SceneThumbnail';
