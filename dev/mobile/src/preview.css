@@ -35,6 +35,9 @@
   font: inherit;
   cursor: pointer;
 }
+.preview button:focus-visible {
+  outline: 2px solid var(--primary);
+}
 .preview button:hover {
   filter: brightness(0.96);
 }

@@ -8,23 +8,26 @@ import type {
   CameraPreviewProps,
 } from '../../../../apps/mobile/src/ports';
 import { useWordLanguage } from '../../../../apps/mobile/src/stores/wordLanguage';
+import type { Language } from '../../../../apps/mobile/src/text/types';
 import { samplePages } from '../../../samples';
 import { setDevControls, useDevControls } from '../controls/devControls';
 import { getSampleUri } from '../testData/sampleImages';
+import { setExpectedLanguage } from './textRecognition';
 
 /** Returns the selected scene on the Scene tab, and a page on any other screen. */
-function useSampleUri(): string {
+function useSampleUri(language: Language): string {
   const { pageId, sceneId } = useDevControls();
-  const [language] = useWordLanguage();
   const isScene = useRoute().name === 'SceneCapture';
   const pageInLanguage = samplePages.find((page) => page.language === language);
   return getSampleUri(isScene ? sceneId : (pageId ?? pageInLanguage?.id ?? 'en-book'));
 }
 
 function FakeCameraPreview({ ref, isTorchOn, onReady, onError, style }: CameraPreviewProps) {
-  const uri = useSampleUri();
+  const [language] = useWordLanguage();
+  const uri = useSampleUri(language);
   const isUnavailable = useDevControls((controls) => controls.cameraAccess === 'unavailable');
   useImperativeHandle(ref, () => ({ capture: async () => uri }));
+  useEffect(() => setExpectedLanguage(language), [language]);
   useEffect(() => {
     if (isUnavailable) onError();
   }, [isUnavailable, onError]);

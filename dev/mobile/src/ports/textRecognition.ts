@@ -1,14 +1,20 @@
 import { createWorker, OEM, PSM, type Line } from 'tesseract.js';
 
 import type { Photo, TextRecognition } from '../../../../apps/mobile/src/ports';
-import type { RecognizedBlock } from '../../../../apps/mobile/src/text/types';
+import type { Language, RecognizedBlock } from '../../../../apps/mobile/src/text/types';
 import { samplePages } from '../../../samples';
 import { getSampleUri } from '../testData/sampleImages';
 import { sourceUris } from './photos';
 
-// Like ML Kit, the recognizer is not told the page's language.
-const TESSERACT_LANGUAGES = ['eng', 'deu', 'fra', 'spa', 'swe', 'tur'];
+const MODEL_NAMES = { en: 'eng', de: 'deu', fr: 'fra', es: 'spa', sv: 'swe', tr: 'tur' };
 const MIN_WORD_CONFIDENCE = 60;
+
+let modelNames = Object.values(MODEL_NAMES);
+
+/** Unlike ML Kit, tesseract has a model per language, and each one adds seconds to a page. */
+export function setExpectedLanguage(language: Language): void {
+  modelNames = [...new Set([MODEL_NAMES[language], MODEL_NAMES.en])];
+}
 
 function convertLine({ words }: Line, { width, height }: Photo): RecognizedBlock['lines'][number] {
   const elements = words
@@ -23,7 +29,7 @@ function convertLine({ words }: Line, { width, height }: Photo): RecognizedBlock
 async function recognizeWithTesseract(photo: Photo): Promise<RecognizedBlock[]> {
   // dev/scripts copies these files into public/. The default paths point to a CDN.
   const baseUrl = `${location.origin}/tesseract`;
-  const worker = await createWorker(TESSERACT_LANGUAGES, OEM.LSTM_ONLY, {
+  const worker = await createWorker(modelNames, OEM.LSTM_ONLY, {
     workerPath: `${baseUrl}/worker.min.js`,
     corePath: `${baseUrl}/tesseract-core-simd-lstm.wasm.js`,
     langPath: baseUrl,

@@ -17,7 +17,7 @@ function ChooserDialog({ options, resolve }: SignInRequest) {
     ...TEST_LOGINS,
     {
       title: 'Sign in with email',
-      description: 'The real page. The code is printed in the terminal.',
+      description: 'The code is printed in the terminal',
       signIn: (): Promise<SessionTokens | null> => hostedSignIn.requestTokens(options),
     },
   ];

@@ -21,7 +21,7 @@ async function signInToFreeAccount(): Promise<SessionTokens> {
 export const TEST_LOGINS: TestLogin[] = [
   {
     title: 'Pro family',
-    description: 'Three readers, with words, scenes and a conversation',
+    description: 'Three readers, with words and scenes',
     signIn: signInToProFamily,
   },
   {
