@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { usePorts } from '../../ports';
@@ -13,20 +13,11 @@ import type { WordIndex } from './wordIndex';
 
 const DAY_CHECK_INTERVAL_MS = 60_000;
 
-/** Start loading the words. A failure reaches the screens as the status `failed`. */
-export function loadSavedWords(store: SavedWordsStore): void {
-  store.getLoadedIndex().catch(() => undefined);
-}
-
 /** Return the active profile's store, whose identity is stable. */
 export function useSavedWordsStore(): SavedWordsStore {
   const scope = useProfileScope();
   const { files } = usePorts();
-  const store = useMemo(() => openSavedWordsStore(scope, files), [scope, files]);
-  useEffect(() => {
-    if (store.state.getState().status === 'loading') loadSavedWords(store);
-  }, [store]);
-  return store;
+  return useMemo(() => openSavedWordsStore(scope, files), [scope, files]);
 }
 
 export function useSavedWordsState<Value>(select: (state: SavedWordsState) => Value): Value {

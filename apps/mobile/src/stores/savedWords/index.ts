@@ -1,7 +1,7 @@
 export type { SavedWordsStore } from './createSavedWordsStore';
 export * from './hooks';
 export { REVIEW_STATES, SOURCE_TYPES } from './parseRecord';
-export { closeSavedWordsStores } from './registry';
+export { closeSavedWordsStores, loadSavedWords } from './registry';
 export * from './reviewSchedule';
 export type { NewWord, Review, ReviewState, SavedWord, SourceType, WordUpdate } from './types';
 export * from './useAnkiExport';

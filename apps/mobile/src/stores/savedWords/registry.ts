@@ -13,18 +13,24 @@ export function findOpenStore(profileId: string): SavedWordsStore | undefined {
   return openStores.get(profileId)?.store;
 }
 
-/** Return the profile's store. It reads nothing until one of its methods is called. */
+/** Start loading the words. A failure reaches the screens as the status `failed`. */
+export function loadSavedWords(store: SavedWordsStore): void {
+  store.getLoadedIndex().catch(() => undefined);
+}
+
+/** Return the profile's store. The first call creates it and starts loading its words. */
 export function openSavedWordsStore(scope: ProfileScope, files: Files): SavedWordsStore {
-  const store =
-    findOpenStore(scope.profileId) ??
-    createSavedWordsStore({
-      scope,
-      storage: AsyncStorage,
-      sendSyncRequest: (request) => syncWords(scope.profileId, request),
-      deleteFile: (path) => files.delete(path),
-      createId: randomUUID,
-    });
+  const openStore = findOpenStore(scope.profileId);
+  if (openStore) return openStore;
+  const store = createSavedWordsStore({
+    scope,
+    storage: AsyncStorage,
+    sendSyncRequest: (request) => syncWords(scope.profileId, request),
+    deleteFile: (path) => files.delete(path),
+    createId: randomUUID,
+  });
   openStores.set(scope.profileId, { scope, store });
+  loadSavedWords(store);
   return store;
 }
 

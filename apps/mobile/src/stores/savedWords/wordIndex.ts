@@ -24,12 +24,12 @@ const NO_WORDS: readonly SavedWord[] = [];
 export function createSavedWord(id: string, word: SyncedWord, imagePath: string | null): SavedWord {
   const { term, article, lemma } = word;
   return {
-    ...word,
     id,
     imagePath,
     searchKey: getSearchKey(`${term}\n${article ?? ''} ${lemma}\n${getShortMeaning(word)}`),
     createdTime: Date.parse(word.createdAt),
     nextReviewTime: Date.parse(word.nextReviewAt),
+    ...word,
   };
 }
 
