@@ -27,3 +27,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
   }
   return { ...libraryMock, __esModule: true, default: BottomSheet };
 });
+// Jest would load the CommonJS build, in which Babel cannot recognize the gesture's worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +8,12 @@ import { useProfileScope } from '../../stores/activeProfile';
 import type { SavedWord } from '../../stores/savedWords';
 import type { Box } from '../../text/types';
 import { radius, useAppTheme } from '../../theme';
+import { Icon } from '../content/Icon';
 import { getCropLayout } from './cropLayout';
 
 const THUMBNAIL_SIZE = 48;
 
-export const SOURCE_ICONS = {
+const SOURCE_ICONS = {
   scan: 'scan-outline',
   lookup: 'search-outline',
   scene: 'image-outline',
@@ -66,7 +66,7 @@ export function WordImage({ word, size, borderRadius = radius.card }: Props) {
       {source ? (
         <CroppedImage key={source.uri} {...source} size={size} />
       ) : (
-        <Ionicons name={SOURCE_ICONS[word.sourceType]} size={size * 0.46} color={colors.primary} />
+        <Icon name={SOURCE_ICONS[word.sourceType]} size={size / 2} color="primary" />
       )}
     </View>
   );

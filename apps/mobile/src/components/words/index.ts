@@ -1,3 +1,4 @@
-export { formatHeadword, getShortMeaning } from '../../text/wordText';
+export { formatHeadword, formatIpa, getHiddenGender, getShortMeaning } from '../../text/wordText';
 export { useDeleteWord } from './useDeleteWord';
-export { SOURCE_ICONS, useWordImageSource, WordImage, WordThumbnail } from './WordImage';
+export { estimateWordWidth, useHeadwordVariant } from './useHeadwordVariant';
+export { useWordImageSource, WordImage, WordThumbnail } from './WordImage';

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { i18n } from '../../i18n';
 import { useSavedWordsStore, type SavedWord, type SavedWordsStore } from '../../stores/savedWords';
 import { formatHeadword } from '../../text/wordText';
@@ -7,7 +5,8 @@ import { showErrorSnackbar } from '../feedback/showErrorSnackbar';
 import { dismissSnackbar, showSnackbar } from '../overlays/snackbar';
 
 async function deleteWithUndo(store: SavedWordsStore, word: SavedWord): Promise<void> {
-  await store.beginDeletion(word.id);
+  // A double tap must not replace the word's own snackbar, which would end its Undo.
+  if (!(await store.beginDeletion(word.id))) return;
   // The store also ends the deletion by itself, for example when the app leaves the foreground.
   const unsubscribe = store.state.subscribe(({ pendingDeletionId }) => {
     if (pendingDeletionId !== word.id) dismissSnackbar();
@@ -28,12 +27,5 @@ async function deleteWithUndo(store: SavedWordsStore, word: SavedWord): Promise<
 /** Return a function that hides a word and deletes it when its Undo snackbar is dismissed. */
 export function useDeleteWord(): (word: SavedWord) => void {
   const store = useSavedWordsStore();
-  return useCallback(
-    (word) => {
-      // A double tap must not replace the word's own snackbar, which would end its Undo.
-      if (store.state.getState().pendingDeletionId === word.id) return;
-      deleteWithUndo(store, word).catch(showErrorSnackbar);
-    },
-    [store],
-  );
+  return (word) => void deleteWithUndo(store, word).catch(showErrorSnackbar);
 }

@@ -5,8 +5,11 @@ import type { WordRepository } from './wordRepository';
 
 /** One deletion at a time is pending. Screens use `useDeleteWord`, which offers Undo. */
 export type WordDeletion = {
-  /** Hide the word without changing its record. Commits the deletion that was pending. */
-  beginDeletion(id: string): Promise<void>;
+  /**
+   * Hide the word without changing its record, and commit the deletion that was pending.
+   * Resolves to false if the word is already hidden or deleted.
+   */
+  beginDeletion(id: string): Promise<boolean>;
   undoDeletion(): Promise<void>;
   /** Write the pending deletion's tombstone. If that fails, the word is shown again. */
   commitDeletion(): Promise<void>;
@@ -29,9 +32,10 @@ export function createWordDeletion(
   return {
     beginDeletion: (id) =>
       repository.runExclusive(async () => {
-        if (id === state.getState().pendingDeletionId) return;
+        if (!state.getState().index.getWord(id)) return false;
         await writeTombstone();
         repository.setPendingDeletion(id);
+        return true;
       }),
     undoDeletion: () => repository.runExclusive(() => repository.setPendingDeletion(null)),
     async commitDeletion() {

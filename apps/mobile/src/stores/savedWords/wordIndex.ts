@@ -29,6 +29,7 @@ export function createSavedWord(id: string, word: SyncedWord, imagePath: string 
     searchKey: getSearchKey(`${term}\n${article ?? ''} ${lemma}\n${getShortMeaning(word)}`),
     createdTime: Date.parse(word.createdAt),
     nextReviewTime: Date.parse(word.nextReviewAt),
+    // Last, so that all words share one hidden class and property reads stay monomorphic.
     ...word,
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Tag, Text, Touchable } from '../../../components';
 import {
+  estimateWordWidth,
   formatHeadword,
   getShortMeaning,
   useDeleteWord,
@@ -20,8 +21,10 @@ const STATE_TONES: Record<ReviewState, Tone> = {
   known: 'success',
 };
 
-/** Below this window width, at the default text size, the tag moves under the meaning. */
-const MIN_INLINE_TAG_WIDTH = 360;
+const HEADWORD_FONT_SIZE = 17;
+/** The gutters, thumbnail, tag and Practise button of a row whose tag is beside the word. */
+const RESERVED_WIDTH = 255;
+const MIN_LABEL_WIDTH = 100;
 
 export function WordRow({ word }: { word: SavedWord }) {
   const { t } = useTranslation('library');
@@ -29,8 +32,9 @@ export function WordRow({ word }: { word: SavedWord }) {
   const { isReadOnly } = useActiveProfile();
   const deleteWord = useDeleteWord();
   const { width, fontScale } = useWindowDimensions();
-  const isTagInline = width / fontScale >= MIN_INLINE_TAG_WIDTH;
   const headword = formatHeadword(word);
+  const labelWidth = Math.max(estimateWordWidth(headword, HEADWORD_FONT_SIZE), MIN_LABEL_WIDTH);
+  const isTagInline = labelWidth * fontScale <= width - RESERVED_WIDTH;
   const tag = <Tag label={t(`states.${word.reviewState}`)} tone={STATE_TONES[word.reviewState]} />;
 
   return (
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   labels: { flex: 1 },
-  headword: { fontSize: 17 },
+  headword: { fontSize: HEADWORD_FONT_SIZE },
   stackedTag: { flexDirection: 'row', marginTop: spacing.xs },
 });

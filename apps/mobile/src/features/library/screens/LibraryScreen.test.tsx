@@ -18,7 +18,9 @@ const WORDS = [
 async function renderLibrary(words, options) {
   if (words) await storeSavedWords(PROFILE_SCOPE, words);
   const result = renderScreen(<LibraryScreen scenesContent={<Text>Scene list</Text>} />, options);
-  await waitFor(() => expect(findOpenStore(PROFILE_ID).state.getState().status).not.toBe('loading'));
+  await waitFor(() =>
+    expect(findOpenStore(PROFILE_ID).state.getState().status).not.toBe('loading'),
+  );
   return result;
 }
 
@@ -89,6 +91,16 @@ describe('with words', () => {
 describe('deleting', () => {
   test('Undo brings the word back', async () => {
     const { user } = await renderLibrary(WORDS);
+    performDeleteAction('mijoter');
+
+    await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByText('mijoter')).toBeVisible();
+  });
+
+  test('a double tap can still be undone', async () => {
+    const { user } = await renderLibrary(WORDS);
+    performDeleteAction('mijoter');
     performDeleteAction('mijoter');
 
     await user.press(await screen.findByRole('button', { name: 'Undo' }));

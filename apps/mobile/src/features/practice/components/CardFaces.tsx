@@ -5,7 +5,10 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, HighlightedText, SpeakButton, Text, useAnnouncement } from '../../../components';
 import {
   formatHeadword,
+  formatIpa,
+  getHiddenGender,
   getShortMeaning,
+  useHeadwordVariant,
   useWordImageSource,
   WordImage,
 } from '../../../components/words';
@@ -14,8 +17,8 @@ import type { SavedWord } from '../../../stores/savedWords';
 import { radius, shadows, spacing, useAppTheme } from '../../../theme';
 
 const MAX_PICTURE_SIZE = 168;
-/** A longer headword is set one size smaller, so that it fits a narrow card. */
-const LONG_HEADWORD_LENGTH = 14;
+/** The screen's gutters and the card's padding. */
+const RESERVED_WIDTH = spacing.gutter * 4;
 
 type FaceProps = { word: SavedWord };
 type FrontProps = FaceProps & { onReveal: () => void };
@@ -35,20 +38,20 @@ function Headword({ word }: FaceProps) {
   const { t } = useTranslation();
   const { ageBand } = useActiveProfile();
   const headword = formatHeadword(word);
-  const hasIpa = word.ipa && (ageBand === 'adult' || ageBand === 'teen14_17');
+  const variant = useHeadwordVariant(headword, RESERVED_WIDTH);
+  const gender = getHiddenGender(word);
+  const details = [
+    formatIpa(word, ageBand) ?? t(`partsOfSpeech.${word.partOfSpeech}`),
+    gender && t(`genders.${gender}`),
+  ];
   return (
     <View style={styles.labels}>
-      <Text
-        role="heading"
-        variant={headword.length > LONG_HEADWORD_LENGTH ? 'title' : 'headword'}
-        align="center"
-        language={word.lang}
-      >
+      <Text role="heading" variant={variant} align="center" language={word.lang}>
         {headword}
       </Text>
       <View style={styles.pronunciation}>
         <Text color="textSecondary" align="center" style={styles.shrinkable}>
-          {hasIpa ? `/${word.ipa}/` : t(`partsOfSpeech.${word.partOfSpeech}`)}
+          {details.filter(Boolean).join(' · ')}
         </Text>
         <SpeakButton text={headword} language={word.lang} variant="tonal" size={36} />
       </View>
@@ -143,6 +146,7 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
   picture: {
     alignSelf: 'center',
+    marginVertical: spacing.xs,
     padding: 5,
     borderRadius: radius.hero,
     transform: [{ rotate: '-3deg' }],

@@ -22,7 +22,7 @@ function WaitingCards({ count }: { count: number }) {
     const depth = count - index;
     const offset = depth * WAITING_CARD_OFFSET;
     const position = { top: offset, left: offset, right: offset, bottom: -offset };
-    const look = { backgroundColor: colors.surface, opacity: 1 - depth * 0.25 };
+    const look = { backgroundColor: colors.surface };
     return <View key={depth} style={[styles.waitingCard, position, look]} />;
   });
 }
@@ -44,6 +44,10 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
   const previousWord = words[answers.length - 1];
   const Front = isReversed ? MeaningFront : WordFront;
 
+  function revealWord(): void {
+    setRevealedWordId(word.id);
+  }
+
   function undoAnswer(): void {
     setRevealedWordId(previousWord?.id);
     onUndo();
@@ -62,7 +66,7 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
             onAnswer={onAnswer}
           />
         ) : (
-          <Button label={t('reveal')} onPress={() => setRevealedWordId(word.id)} />
+          <Button label={t('reveal')} onPress={revealWord} style={styles.revealButton} />
         )
       }
     >
@@ -78,7 +82,7 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
             <CardBack word={word} />
           ) : (
             <>
-              <Front word={word} onReveal={() => setRevealedWordId(word.id)} />
+              <Front word={word} onReveal={revealWord} />
               <SwitchRow
                 label={t('reverse')}
                 value={isReversed}
@@ -103,5 +107,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, overflow: 'hidden' },
   stack: { flex: 1, marginBottom: MAX_WAITING_CARD_COUNT * WAITING_CARD_OFFSET },
   waitingCard: { position: 'absolute', borderRadius: radius.sheet, ...shadows.card },
+  // As high as the two-line answer buttons, so that the card keeps its size when it is revealed.
+  revealButton: { minHeight: 64 },
   directionSwitch: { alignSelf: 'center' },
 });

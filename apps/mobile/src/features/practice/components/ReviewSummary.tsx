@@ -20,6 +20,9 @@ import { spacing, type ColorName } from '../../../theme';
 import { countNewlyKnownWords, listAnsweredWords, type ReviewSession } from '../reviewSession';
 import { ReviewHeader } from './ReviewHeader';
 
+/** A longer word or meaning puts the meaning on a line of its own. */
+const MAX_INLINE_LENGTH = 17;
+
 function Count({ value, label, color }: { value: number; label: string; color: ColorName }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.count}>
@@ -37,12 +40,14 @@ function AnswerRow({ word, answer }: { word: SavedWord; answer: ReviewAnswer }) 
   const { t } = useTranslation('practice');
   const navigation = useNavigation();
   const headword = formatHeadword(word);
+  const meaning = getShortMeaning(word);
+  const isShort = Math.max(headword.length, meaning.length) <= MAX_INLINE_LENGTH;
   return (
     <ListRow
-      aria-label={`${headword}, ${getShortMeaning(word)}, ${t(`answers.${answer}`)}`}
+      aria-label={`${headword}, ${meaning}, ${t(`answers.${answer}`)}`}
       title={headword}
       language={word.lang}
-      {...(word.translation ? { value: word.translation } : { subtitle: word.explanation })}
+      {...(isShort ? { value: meaning } : { subtitle: meaning })}
       leading={
         answer === 'knewIt' ? (
           <Icon name="checkmark-circle" size={24} color="success" />
