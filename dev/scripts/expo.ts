@@ -7,7 +7,7 @@ import { getLoopbackUrl, ROOT_DIRECTORY, type StackSettings } from './settings';
 export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/mobile');
 
-/** Keeps Expo's command line from contacting Expo's servers. */
+/** Lets Expo's command line run without a network, and turns its telemetry off. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const TESSERACT_FILES = [

@@ -16,7 +16,7 @@ export function PhoneFrame() {
   const scale = Math.min(1, useWindowDimensions().height / PHONE_HEIGHT_WITH_MARGIN);
   return (
     <main className="preview stage">
-      <div className="phone" style={{ scale }}>
+      <div className="phone" style={{ transform: `scale(${scale})` }}>
         <iframe title="Wordglass" src="/" width={390} height={844} />
       </div>
       <aside id={CONTROLS_ELEMENT_ID} aria-label="Development controls" />

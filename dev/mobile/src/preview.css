@@ -167,7 +167,7 @@
 }
 .viewfinder img {
   width: 100%;
-  margin-top: -25%;
+  margin-top: -32%;
   mask-image: linear-gradient(transparent, #000 4%, #000 96%, transparent);
 }
 .viewfinder.torch {
