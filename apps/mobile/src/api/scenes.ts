@@ -107,10 +107,7 @@ export async function postSceneAnalysis({ photo, ...fields }: AnalysisRequest): 
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
   // React Native's FormData takes a file descriptor where the DOM types allow only a Blob.
   form.append('photo', photo as Blob);
-  const response = await apiClient.post<Scene>('/scenes/analyse', form, {
-    // Without it axios sends a URL-encoded type, which Android refuses for a multipart body.
-    headers: { 'Content-Type': 'multipart/form-data' },
-  });
+  const response = await apiClient.post<Scene>('/scenes/analyse', form);
   return response.data;
 }
 

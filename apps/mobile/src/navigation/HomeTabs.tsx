@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { LibraryScreen } from '../features/library';
 import { LookupScreen } from '../features/lookup';
 import { ScanScreen } from '../features/scan';
-import { SceneCaptureScreen, SceneList } from '../features/scenes';
+import { SceneCaptureScreen, SceneList, usePhotoReconciliation } from '../features/scenes';
 import { SettingsScreen } from '../features/settings';
 import { useWordImageDownloads } from '../features/wordDetail';
 import type { TabParamList } from '../routes';
@@ -19,6 +19,7 @@ function LibraryTab() {
 export function HomeTabs() {
   const hasScenes = isAdult(useActiveProfile());
   useWordImageDownloads();
+  usePhotoReconciliation();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -71,6 +71,8 @@ export const darkColors: Colors = {
 export const gradients = {
   progress: ['#42A5F5', '#1E88E5'],
   hero: ['#1976D2', '#0D47A1'],
+  /** Keeps the status bar legible over a bright photo. */
+  statusBarScrim: ['rgba(15, 23, 42, 0.5)', 'rgba(15, 23, 42, 0)'],
   /** The band that sweeps over a photo while it is analysed. */
   sweep: ['rgba(144, 202, 249, 0)', 'rgba(144, 202, 249, 0.75)'],
 } as const;

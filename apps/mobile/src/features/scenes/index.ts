@@ -1,9 +1,4 @@
-export function SceneCaptureScreen(): null {
-  return null;
-}
-export function SceneScreen(): null {
-  return null;
-}
-export function SceneList(): null {
-  return null;
-}
+export { SceneList } from './components/SceneList';
+export { usePhotoReconciliation } from './hooks/usePhotoReconciliation';
+export { SceneCaptureScreen } from './screens/SceneCaptureScreen';
+export { SceneScreen } from './screens/SceneScreen';

@@ -4,8 +4,10 @@ import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { cacheScene } from '../../../api/scenes';
 import { buildProfile, PROFILE_SCOPE } from '../../../testing/factories';
 import { renderScreen } from '../../../testing/renderScreen';
+import { buildScene } from '../../../testing/scenes';
 import { readWordRecords, storeSavedWords } from '../../../testing/words';
 import { PracticeScreen } from './PracticeScreen';
 
@@ -173,6 +175,15 @@ test('a scene’s round holds only its words', async () => {
 
   expect(screen.getByText('poireau')).toBeVisible();
   expect(screen.getByRole('progressbar', { name: 'Word 1 of 1' })).toBeVisible();
+});
+
+test('a scene’s round includes an object’s word that was saved earlier', async () => {
+  const scene = buildScene();
+  await cacheScene(PROFILE_SCOPE, scene);
+
+  await renderPractice([CUP, scene.objects[0].entry], { params: { sceneId: scene.id } });
+
+  expect(screen.getByText('la lampe')).toBeVisible();
 });
 
 test('says so when the requested word is gone', async () => {
