@@ -19,3 +19,12 @@ test.describe('in a wide window', () => {
     await expect.poll(async () => (await api.getAccount()).usage.lookups).toBe(20);
   });
 });
+
+test('the camera starts once Settings grants access', async ({ app, page }) => {
+  await app.open({ controls: { cameraAccess: 'denied' } });
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeVisible();
+});

@@ -32,11 +32,19 @@ export const useDevControls = create<DevControls>(() => ({
   ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DevControls>),
 }));
 
+/** In a browser, React Native's AppState follows the document's visibility. */
+function simulateReturnFromBackground(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 export function setDevControls(controls: Partial<DevControls>): void {
   useDevControls.setState(controls);
   localStorage.setItem(STORAGE_KEY, JSON.stringify(useDevControls.getState()));
-  // A phone's permissions change in the Settings app, after which the app becomes active again.
-  if (controls.cameraAccess) document.dispatchEvent(new Event('visibilitychange'));
+  // On a phone, a permission changes while the app is in the background.
+  if (controls.cameraAccess) simulateReturnFromBackground();
 }
 
 window.setDevControls = setDevControls;
