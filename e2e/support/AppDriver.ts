@@ -4,9 +4,13 @@ import type { DevControls } from '../../dev/mobile/src/controls/devControls';
 import type { LaunchState } from '../../dev/mobile/src/testData/applyLaunchState';
 import { createAccount, type AccountOptions, type TestAccount } from './accounts';
 
+export const PARENT_PIN = '1234';
+
 type LaunchOptions = {
   /** An index into the account's profiles. Null opens the profile picker. */
   activeProfileIndex?: number | null;
+  /** Defaults to PARENT_PIN if the account has a non-adult profile, and otherwise to none. */
+  parentPin?: string | null;
   controls?: Partial<DevControls>;
 };
 
@@ -23,9 +27,12 @@ export class AppDriver {
 
   async openAccount(account: TestAccount, options: LaunchOptions = {}) {
     const { activeProfileIndex = 0, controls = {} } = options;
+    const hasChild = account.profiles.some(({ ageBand }) => ageBand !== 'adult');
+    const { parentPin = hasChild ? PARENT_PIN : null } = options;
     const launchState: LaunchState = {
       tokens: account.api.tokens,
       activeProfileId: account.profiles[activeProfileIndex ?? -1]?.id ?? null,
+      parentPin,
       controls,
       scenePhotos: account.scenes.map(({ id, profileId, sampleId }) => ({
         accountId: account.id,

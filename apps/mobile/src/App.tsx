@@ -11,13 +11,15 @@ import { ErrorBoundary } from './components';
 import './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PortsProvider, type Ports } from './ports';
+import { useStoredInterfaceLanguage } from './stores/interfaceLanguage';
 import { subscribeToDeviceState } from './stores/network';
 import { fontAssets, ThemeProvider } from './theme';
 
 export function App({ ports }: { ports: Ports }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isLanguageRestored = useStoredInterfaceLanguage();
   useEffect(() => subscribeToDeviceState(), []);
-  if (!areFontsLoaded && !fontError) return null;
+  if (!isLanguageRestored || (!areFontsLoaded && !fontError)) return null;
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,5 +1,6 @@
 import {
   createNavigationContainerRef,
+  useNavigationState,
   useRoute,
   type NavigatorScreenParams,
   type RouteProp,
@@ -34,16 +35,34 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+/** What the parent PIN is asked for. */
+export type ParentPinReason =
+  | 'adultProfile'
+  | 'profileChange'
+  | 'purchase'
+  | 'aiConsent'
+  | 'outsideLink'
+  | 'export'
+  | 'signOut'
+  | 'accountDeletion'
+  | 'pinChange';
+
 /** Screens that are opened with `openPrompt`. */
 export type PromptParamList = {
-  AiConsent: { promptId: number };
+  /** `isPinVerified` says that the caller is already behind the parent PIN. */
+  AiConsent: { promptId: number; isPinVerified?: boolean };
+  ParentPin: { promptId: number; reason: ParentPinReason };
+  ParentPinSetup: { promptId: number };
 };
 
 export type RootStackParamList = PromptParamList & {
   SignIn: undefined;
+  RequiredPinSetup: undefined;
   ProfilePicker: undefined;
   ProfileForm: { profileId: string } | undefined;
   Plans: undefined;
+  AiPrivacy: undefined;
+  About: undefined;
   Home: NavigatorScreenParams<TabParamList> | undefined;
   WordDetail: { selection: WordSelection } | { savedWordId: string } | { sceneWord: SceneWord };
   TermEditor: { selection: WordSelection };
@@ -57,6 +76,12 @@ export type RootStackParamList = PromptParamList & {
 /** Return the params of the enclosing route, which the caller names. */
 export function useRouteParams<Name extends keyof RootStackParamList>(): RootStackParamList[Name] {
   return useRoute<RouteProp<RootStackParamList, Name>>().params as RootStackParamList[Name];
+}
+
+/** Return true if the enclosing route is the first of its stack, so it has no way back. */
+export function useIsRootRoute(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) => routes[0]?.key === key);
 }
 
 declare global {

@@ -1,6 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { getSession, useAccountId } from '../stores/session';
+import { hasErrorCode } from './ApiError';
 import { apiClient } from './client';
 import { queryClient, queryPersister, setPersistedQueryData } from './queryClient';
 import type { Profile, ProfileRequest } from './types';
@@ -47,7 +48,9 @@ export async function updateProfile(profileId: string, request: ProfileRequest):
 
 export async function deleteProfile(profileId: string): Promise<void> {
   const { accountId } = getSession();
-  await apiClient.delete(`/profiles/${profileId}`);
+  await apiClient.delete(`/profiles/${profileId}`).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'profile_deleted')) throw error;
+  });
   await setPersistedQueryData<Profile[]>(getProfilesKey(accountId), (profiles) =>
     profiles?.filter(({ id }) => id !== profileId),
   );

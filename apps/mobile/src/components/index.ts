@@ -1,3 +1,6 @@
+export { LegalLinks } from './account/LegalLinks';
+export { SignOutDialog } from './account/SignOutDialog';
+export { useOpenHostedPage } from './account/useOpenHostedPage';
 export { Button } from './buttons/Button';
 export { ButtonRow } from './buttons/ButtonRow';
 export { Chip } from './buttons/Chip';
@@ -42,6 +45,7 @@ export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenTitle } from './layout/ScreenTitle';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog } from './overlays/Dialog';
+export { DiscardGuard } from './overlays/DiscardGuard';
 export { MenuDialog, type MenuAction } from './overlays/MenuDialog';
 export { OverlayHost } from './overlays/OverlayHost';
 export { PickerDialog } from './overlays/PickerDialog';

@@ -6,4 +6,4 @@ export {
   formatResetTime,
 } from './format';
 export { getDeviceLanguage, getInterfaceLanguage, i18n, setInterfaceLanguage } from './instance';
-export { isLanguage, LANGUAGES, NATIVE_LANGUAGE_NAMES } from './languages';
+export { isLanguage, LANGUAGE_OPTIONS, LANGUAGES, NATIVE_LANGUAGE_NAMES } from './languages';

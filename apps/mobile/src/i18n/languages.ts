@@ -15,3 +15,10 @@ export const NATIVE_LANGUAGE_NAMES: Record<Language, string> = {
 export function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
+
+/** The languages as options of a choice, each labelled in itself. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({
+  value: language,
+  label: NATIVE_LANGUAGE_NAMES[language],
+  language,
+}));

@@ -1,12 +1,19 @@
 import { useEventSocket } from '../api/events';
 import { useProfiles } from '../api/profiles';
 import type { Profile } from '../api/types';
+import { AiConsentScreen, AiPrivacyScreen } from '../features/consent';
+import {
+  ParentPinGate,
+  ParentPinScreen,
+  ParentPinSetupScreen,
+  RequiredPinSetupScreen,
+  useParentLock,
+} from '../features/parentPin';
 import { PlansScreen } from '../features/plans';
 import { PracticeScreen } from '../features/practice';
 import { ProfileFormScreen, ProfilePickerScreen } from '../features/profiles';
 import { ReportScreen } from '../features/report';
 import { SceneScreen } from '../features/scenes';
-import { AiConsentScreen } from '../features/settings';
 import { TutorScreen } from '../features/tutor';
 import { TermEditorScreen, WordDetailScreen } from '../features/wordDetail';
 import type { RootStackParamList } from '../routes';
@@ -15,6 +22,17 @@ import { useWordSync } from '../stores/savedWords';
 import { useTimeZoneSync } from '../stores/timeZone';
 import { HomeTabs } from './HomeTabs';
 import { RootStack, SHEET_OPTIONS, Stack } from './RootStack';
+
+// iOS cannot present the share sheet or the browser while the PIN screen is still sliding away.
+const PIN_OPTIONS = { presentation: 'fullScreenModal', animation: 'none' } as const;
+
+function GuardedProfileForm() {
+  return (
+    <ParentPinGate reason="profileChange">
+      <ProfileFormScreen />
+    </ParentPinGate>
+  );
+}
 
 function getInitialRouteName(
   activeProfile: Profile | null,
@@ -27,20 +45,33 @@ function getInitialRouteName(
 export function AccountNavigator() {
   const { data: profiles, isFetched } = useProfiles();
   const activeProfileId = useActiveProfileId();
+  const lastProfile = profiles?.find(({ id }) => id === activeProfileId) ?? null;
+  const { profile, isPinSetupRequired } = useParentLock(lastProfile, profiles);
   useTimeZoneSync();
   useWordSync();
   useEventSocket();
-  if (activeProfileId === undefined || (!profiles && !isFetched)) return null;
+  if (activeProfileId === undefined || (activeProfileId && !profiles && !isFetched)) return null;
 
-  const profile = profiles?.find(({ id }) => id === activeProfileId) ?? null;
+  if (isPinSetupRequired) {
+    return (
+      <RootStack initialRouteName="RequiredPinSetup">
+        <Stack.Screen name="RequiredPinSetup" component={RequiredPinSetupScreen} />
+      </RootStack>
+    );
+  }
   return (
     <ActiveProfileContext value={profile}>
       {/* The key discards every screen of the previous profile. */}
       <RootStack key={profile?.id} initialRouteName={getInitialRouteName(profile, profiles)}>
         <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
-        <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+        <Stack.Screen name="ProfileForm" component={GuardedProfileForm} />
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="AiConsent" component={AiConsentScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="AiPrivacy" component={AiPrivacyScreen} options={SHEET_OPTIONS} />
+        <Stack.Group screenOptions={PIN_OPTIONS}>
+          <Stack.Screen name="ParentPin" component={ParentPinScreen} />
+          <Stack.Screen name="ParentPinSetup" component={ParentPinSetupScreen} />
+        </Stack.Group>
         {profile && (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />

@@ -1,10 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { OverlayHost } from '../components';
 import { navigationRef, type RootStackParamList } from '../routes';
+import { declineOpenPrompts } from '../stores/prompts';
 import { useNavigationTheme } from '../theme';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -15,6 +16,7 @@ export const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'non
 type Props = { initialRouteName: keyof RootStackParamList; children: ReactNode };
 
 export function RootStack({ initialRouteName, children }: Props) {
+  useEffect(() => declineOpenPrompts, []);
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -1,9 +1,11 @@
 import { createContext, useContext, useMemo } from 'react';
 
 import type { Profile } from '../api/types';
+import type { SecureStorage } from '../ports';
 import type { ProfileScope } from '../storage/keys';
 import { defineStoredValue, updateStoredValue, useStoredValue } from '../storage/storedValue';
-import { useAccountId } from './session';
+import { releaseParentLock } from './parentPin';
+import { getSession, useAccountId } from './session';
 
 const getStoredProfileId = defineStoredValue<string | null>('activeProfileId', null);
 
@@ -12,6 +14,12 @@ export const ActiveProfileContext = createContext<Profile | null>(null);
 /** Changing the id restarts navigation: at Home, or for null at the profile picker. */
 export function setActiveProfileId(accountId: string, profileId: string | null): Promise<void> {
   return updateStoredValue(getStoredProfileId({ accountId }), () => profileId);
+}
+
+/** Make `profile` active. An adult profile releases the parent lock, so ask for the PIN first. */
+export async function openProfile(storage: SecureStorage, profile: Profile): Promise<void> {
+  if (isAdult(profile)) await releaseParentLock(storage);
+  await setActiveProfileId(getSession().accountId, profile.id);
 }
 
 /** Return the last active profile's id, or undefined until it has been read. */

@@ -12,11 +12,18 @@ export function openPrompt<Name extends keyof PromptParamList>(
   name: Name,
   params: Omit<PromptParamList[Name], 'promptId'>,
 ): Promise<boolean> {
+  if (!navigationRef.isReady()) return Promise.resolve(false);
   const promptId = nextPromptId++;
   return new Promise((resolve) => {
     resolversByPromptId.set(promptId, resolve);
     navigationRef.dispatch(StackActions.push(name, { ...params, promptId }));
   });
+}
+
+/** For a restart of navigation, which also drops a prompt whose screen has not mounted yet. */
+export function declineOpenPrompts(): void {
+  resolversByPromptId.forEach((resolve) => resolve(false));
+  resolversByPromptId.clear();
 }
 
 /** For a prompt's screen: return the function that confirms it. Any other exit declines it. */

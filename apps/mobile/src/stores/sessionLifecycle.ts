@@ -6,6 +6,7 @@ import { queryClient } from '../api/queryClient';
 import type { SessionTokens } from '../api/types';
 import { usePorts, type Ports } from '../ports';
 import { setActiveProfileId } from './activeProfile';
+import { clearParentPin, loadParentPin } from './parentPin';
 import { closeSavedWordsStores } from './savedWords/registry';
 import { getSession, useSessionStore, type Session } from './session';
 
@@ -18,6 +19,7 @@ export async function startSession(storage: SecureStorage, tokens: SessionTokens
   const session: Session = { accountId: account.id, refreshToken: tokens.refreshToken };
   await storeAccount(account);
   await setActiveProfileId(account.id, null);
+  await clearParentPin(storage);
   await storage.setItem(SESSION_KEY, JSON.stringify(session));
   useSessionStore.setState({ session, accessToken: tokens.accessToken });
 }
@@ -39,16 +41,28 @@ async function readSession(storage: SecureStorage): Promise<Session | null> {
   }
 }
 
+async function restoreSession(storage: SecureStorage): Promise<void> {
+  const session = await readSession(storage);
+  if (session) await loadParentPin(storage);
+  useSessionStore.setState({ session });
+}
+
+async function removeSession(storage: SecureStorage): Promise<void> {
+  // In this order, an interruption cannot leave a session without its PIN.
+  await storage.deleteItem(SESSION_KEY);
+  await clearParentPin(storage);
+}
+
 /** Restore the session at launch, and remove it from secure storage when it ends. */
 export function useStoredSession(): Session | null | undefined {
   const { secureStorage } = usePorts();
   useEffect(() => {
-    void readSession(secureStorage).then((session) => useSessionStore.setState({ session }));
+    void restoreSession(secureStorage);
     return useSessionStore.subscribe((state, previousState) => {
       if (state.session || !previousState.session) return;
       queryClient.clear();
       void closeSavedWordsStores();
-      void secureStorage.deleteItem(SESSION_KEY);
+      void removeSession(secureStorage);
     });
   }, [secureStorage]);
   return useSessionStore((state) => state.session);

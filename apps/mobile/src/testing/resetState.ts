@@ -6,6 +6,7 @@ import { queryClient } from '../api/queryClient';
 import { useSnackbarStore } from '../components/overlays/snackbar';
 import { STORAGE_PREFIX } from '../storage/keys';
 import { evictStoredValues } from '../storage/storedValue';
+import { useParentPinStore } from '../stores/parentPin';
 import { closeSavedWordsStores } from '../stores/savedWords/registry';
 import { useSessionStore } from '../stores/session';
 import { apiMock, authMock } from './apiMock';
@@ -29,6 +30,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   useSnackbarStore.setState({ snackbar: null });
+  useParentPinStore.setState(useParentPinStore.getInitialState());
   useSessionStore.setState({
     session: { accountId: ACCOUNT_ID, refreshToken: 'refresh-token' },
     accessToken: 'access-token',

@@ -1,5 +1,6 @@
 import type { SessionTokens } from '../../../../apps/mobile/src/api/types';
 import { setActiveProfileId } from '../../../../apps/mobile/src/stores/activeProfile';
+import { setParentPin } from '../../../../apps/mobile/src/stores/parentPin';
 import { getSession } from '../../../../apps/mobile/src/stores/session';
 import { startSession } from '../../../../apps/mobile/src/stores/sessionLifecycle';
 import { setDevControls, type DevControls } from '../controls/devControls';
@@ -10,6 +11,7 @@ import { storeScenePhoto, type ScenePhoto } from './sampleImages';
 export type LaunchState = {
   tokens: SessionTokens;
   activeProfileId: string | null;
+  parentPin: string | null;
   controls: Partial<DevControls>;
   scenePhotos: ScenePhoto[];
 };
@@ -18,10 +20,13 @@ export async function applyLaunchState(): Promise<void> {
   const json = new URLSearchParams(location.search).get('launchState');
   if (json === null) return;
 
-  const { tokens, activeProfileId, controls, scenePhotos } = JSON.parse(json) as LaunchState;
+  const { tokens, activeProfileId, parentPin, controls, scenePhotos } = JSON.parse(
+    json,
+  ) as LaunchState;
   setDevControls(controls);
   await startSession(secureStorage, tokens);
   await setActiveProfileId(getSession().accountId, activeProfileId);
+  if (parentPin) await setParentPin(secureStorage, parentPin);
   await Promise.all(scenePhotos.map(storeScenePhoto));
   // A reload must behave like a restart of the app, and not apply the state again.
   history.replaceState(null, '', '/');

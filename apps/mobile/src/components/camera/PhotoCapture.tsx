@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePorts, type Photo } from '../../ports';
+import { runWithParentPin } from '../../stores/parentPin';
 import { Button } from '../buttons/Button';
 import { showErrorSnackbar } from '../feedback/showErrorSnackbar';
 import { StateView, type StateViewProps } from '../feedback/StateView';
@@ -63,7 +64,9 @@ export function PhotoCapture({ title, hint, permissionText, toolbar, onPhoto }: 
     const state = { illustration: 'camera', ...permissionText } as const;
     return permission.canAskAgain
       ? renderState(state, t('useCamera'), () => requestPermission().catch(showErrorSnackbar))
-      : renderState(state, t('openSettings'), () => system.openSettings().catch(showErrorSnackbar));
+      : renderState(state, t('openSettings'), () =>
+          runWithParentPin('outsideLink', () => system.openSettings()).catch(showErrorSnackbar),
+        );
   }
   if (hasCameraFailed) {
     const text = { title: t('unavailable.title'), message: t('unavailable.message') };

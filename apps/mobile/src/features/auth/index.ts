@@ -1,3 +1,1 @@
-export function SignInScreen(): null {
-  return null;
-}
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,6 +1,2 @@
-export function ProfilePickerScreen(): null {
-  return null;
-}
-export function ProfileFormScreen(): null {
-  return null;
-}
+export { ProfileFormScreen } from './screens/ProfileFormScreen';
+export { ProfilePickerScreen } from './screens/ProfilePickerScreen';

@@ -1,6 +1,3 @@
 export function SettingsScreen(): null {
   return null;
 }
-export function AiConsentScreen(): null {
-  return null;
-}

@@ -7,6 +7,7 @@ import { createReport, type ReportRequest } from '../../../api/reports';
 import {
   Button,
   ChoiceGroup,
+  DiscardGuard,
   ErrorBanner,
   FieldError,
   Sheet,
@@ -17,7 +18,6 @@ import {
 import { useRouteParams } from '../../../routes';
 import { useProfileScope } from '../../../stores/activeProfile';
 import { evictCachedEntry } from '../../../stores/lookups';
-import { DiscardGuard } from '../components/DiscardGuard';
 
 type Reason = ReportRequest['reason'];
 
@@ -78,7 +78,12 @@ export function ReportScreen() {
         maxLength={MAX_COMMENT_LENGTH}
         multiline
       />
-      <DiscardGuard isActive={hasUnsentComment} />
+      <DiscardGuard
+        isActive={hasUnsentComment}
+        title={t('discard.title')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+      />
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../../components';
+import { ConfirmDialog } from './ConfirmDialog';
+
+type Props = { isActive: boolean; title: string; confirmLabel: string; cancelLabel: string };
 
 /** While `isActive`, asks before the route closes. */
-export function DiscardGuard({ isActive }: { isActive: boolean }) {
-  const { t } = useTranslation('report');
+export function DiscardGuard({ isActive, ...labels }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -14,9 +14,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }) {
     <ConfirmDialog
       isVisible={!!blockedAction}
       isDestructive
-      title={t('discard.title')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
+      {...labels}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -1,0 +1,2 @@
+export { AiConsentScreen } from './screens/AiConsentScreen';
+export { AiPrivacyScreen } from './screens/AiPrivacyScreen';
