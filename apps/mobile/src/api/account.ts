@@ -6,7 +6,7 @@ import { queryClient, queryPersister, setPersistedQueryData } from './queryClien
 import type { components } from './schema';
 import type { Account, Quota } from './types';
 
-type AccountChanges = components['schemas']['PatchedAccountRequest'];
+type AccountChanges = components['schemas']['PatchedAccountUpdateRequest'];
 
 export function getAccountKey(accountId: string): QueryKey {
   return [accountId, 'account'];
