@@ -104,12 +104,15 @@ describe('createUploadCopy', () => {
   test.each([
     ['a new file', writeCompressedFile],
     ['its input', async (inputUri: string) => inputUri],
-  ])('leaves only the photo after a discard when the compressor returns %s', async (_, compress) => {
-    jest.mocked(ImageCompressor.compress).mockImplementation(compress);
-    const { uri } = await photos.createUploadCopy(SOURCE_URI);
+  ])(
+    'leaves only the photo after a discard when the compressor returns %s',
+    async (_, compress) => {
+      jest.mocked(ImageCompressor.compress).mockImplementation(compress);
+      const { uri } = await photos.createUploadCopy(SOURCE_URI);
 
-    await photos.discard(uri);
+      await photos.discard(uri);
 
-    expect([...storedFiles.keys()]).toEqual([SOURCE_URI]);
-  });
+      expect([...storedFiles.keys()]).toEqual([SOURCE_URI]);
+    },
+  );
 });
