@@ -5,6 +5,7 @@ from django.utils import translation
 from rest_framework.test import APIClient
 
 from tests.mock_provider import MockProvider
+from tests.scenario import REPLIES_BY_TASK
 from tests.support import create_api_client
 from wordglass.accounts.tests.factories import AccountFactory, ProfileFactory
 
@@ -22,6 +23,14 @@ def ai_provider(mock_provider, settings):
     settings.AI_BASE_URL = settings.AI_IMAGE_BASE_URL = mock_provider.base_url
     yield mock_provider
     mock_provider.reset()
+
+
+@pytest.fixture
+def working_provider(ai_provider):
+    """The provider with a valid default reply for every task."""
+    ai_provider.default_replies_by_task = REPLIES_BY_TASK
+    ai_provider.has_default_image = True
+    return ai_provider
 
 
 @pytest.fixture(autouse=True)

@@ -108,6 +108,8 @@ class MockProvider(ThreadingHTTPServer):
         self.requests = []
         self.request_headers = []
         self.default_reply = None
+        self.default_replies_by_task = {}
+        self.has_default_image = False
 
     def stop(self):
         self.reset()
@@ -122,9 +124,13 @@ class MockProvider(ThreadingHTTPServer):
         return self.build_default_response(body)
 
     def build_default_response(self, body):
-        if self.default_reply is None:
+        if "prompt" in body and self.has_default_image:
+            return build_image_response()
+        task_name = body.get("response_format", {}).get("json_schema", {}).get("name")
+        reply = self.default_replies_by_task.get(task_name, self.default_reply)
+        if reply is None:
             return build_error_response(500, "no_response_enqueued")
-        return build_reply_response(self.default_reply)
+        return build_reply_response(reply)
 
     def enqueue(self, *responses):
         self.responses.extend(responses)

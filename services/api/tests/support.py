@@ -1,3 +1,4 @@
+import socket
 import threading
 from concurrent.futures import ThreadPoolExecutor
 
@@ -29,3 +30,8 @@ def run_concurrently(function, count):
     with ThreadPoolExecutor(count) as executor:
         futures = [executor.submit(run_in_thread) for _ in range(count)]
         return [future.result() for future in futures]
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]

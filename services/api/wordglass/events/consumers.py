@@ -4,6 +4,7 @@ from typing import Any
 
 import pydantic
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from redis.exceptions import RedisError
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import InvalidToken
 
@@ -11,6 +12,7 @@ from wordglass.events.groups import get_group_name
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 NOT_AUTHENTICATED_CLOSE_CODE = 4401
+TRY_AGAIN_LATER_CLOSE_CODE = 1013
 
 
 class AuthenticationMessage(pydantic.BaseModel):
@@ -43,7 +45,11 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             return
         self.group_name = get_group_name(token["sub"])
         self.schedule_close(token["exp"] - time.time())
-        await self.channel_layer.group_add(self.group_name, self.channel_name)
+        try:
+            await self.channel_layer.group_add(self.group_name, self.channel_name)
+        except RedisError:
+            await self.close(TRY_AGAIN_LATER_CLOSE_CODE)
+            return
         await self.send_json({"type": "ready"})
 
     async def disconnect(self, code: int) -> None:

@@ -11,23 +11,30 @@ CODE_CHALLENGE = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM"
 REDIRECT_URI = "wordglass://auth"
 
 
-def start_authorization(client, **overrides):
-    query = {
+def build_authorization_query(**overrides):
+    return {
         "redirect_uri": REDIRECT_URI,
         "code_challenge": CODE_CHALLENGE,
         "code_challenge_method": "S256",
         "state": "app-state",
         **overrides,
     }
-    return client.get("/auth/authorize", query, follow=True)
+
+
+def start_authorization(client, **overrides):
+    return client.get("/auth/authorize", build_authorization_query(**overrides), follow=True)
 
 
 def request_code(client, email="maya@example.com"):
     return client.post("/auth/sign-in", {"email": email}, follow=True)
 
 
+def find_code(text):
+    return re.search(r"[A-Z]{4}-[A-Z]{4}", text)[0]
+
+
 def read_emailed_code():
-    return re.search(r"[A-Z]{4}-[A-Z]{4}", mail.outbox[-1].body)[0]
+    return find_code(mail.outbox[-1].body)
 
 
 def submit_code(client, code):

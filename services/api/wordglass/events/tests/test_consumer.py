@@ -1,10 +1,13 @@
 import json
 import uuid
 from datetime import timedelta
+from unittest import mock
 
 import pytest
+import redis.exceptions
 from asgiref.sync import async_to_sync
 from asgiref.testing import ApplicationCommunicator
+from channels.layers import InMemoryChannelLayer
 from rest_framework_simplejwt.tokens import AccessToken
 
 from wordglass.events import consumers
@@ -63,6 +66,13 @@ def test_socket_without_a_token_is_closed(monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     assert receive_first_reply(None) == CLOSE_MESSAGE
+
+
+def test_redis_error_tells_the_client_to_try_again():
+    error = redis.exceptions.ConnectionError
+
+    with mock.patch.object(InMemoryChannelLayer, "group_add", side_effect=error):
+        assert receive_first_reply(build_token_message())["code"] == 1013
 
 
 def test_socket_receives_only_the_events_of_its_account():
