@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode } from '../../../api/ApiError';
 import {
@@ -29,18 +29,21 @@ export function PhotoPreview({ photo, onClose }: Props) {
   const { t } = useTranslation(['scenes', 'common']);
   const [language, setLanguage] = useWordLanguage();
   const { analyse, isPending, error } = useSceneAnalysis(photo, onClose);
-  const startAnalysis = () => analyse(language);
   const { nextStep } = useErrorMessage(error);
   const isUnusable = hasErrorCode(error, 'content_refused', 'invalid_input', 'request_too_large');
   const canAnalyse = !error || nextStep !== null;
+  const analyseLabel =
+    error && nextStep === 'retry' ? t('common:actions.retry') : t('preview.analyse');
+  const frameWidth = useWindowDimensions().width - 2 * spacing.gutter;
 
   return (
     <Screen header={<ScreenTitle title={t('common:tabs.scene')} trailing={<ProfileButton />} />}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { maxHeight: (frameWidth * photo.height) / photo.width }]}>
         <PhotoBackdrop uri={photo.uri} />
         <Image
           source={{ uri: photo.uri }}
-          alt={t('preview.photo')}
+          accessible
+          accessibilityLabel={t('preview.photo')}
           cachePolicy="memory"
           contentFit="contain"
           style={StyleSheet.absoluteFill}
@@ -70,22 +73,17 @@ export function PhotoPreview({ photo, onClose }: Props) {
               </Text>
             </View>
           )}
-          <ButtonRow>
-            <Button
-              label={t('preview.retake')}
-              icon={canAnalyse ? undefined : 'camera'}
-              variant={canAnalyse ? 'tonal' : 'primary'}
-              onPress={onClose}
-            />
-            {canAnalyse && (
+          <View style={styles.actions}>
+            <ButtonRow>
               <Button
-                label={
-                  nextStep === 'retry' && error ? t('common:actions.retry') : t('preview.analyse')
-                }
-                onPress={startAnalysis}
+                label={t('preview.retake')}
+                icon={canAnalyse ? undefined : 'camera'}
+                variant={canAnalyse ? 'tonal' : 'primary'}
+                onPress={onClose}
               />
-            )}
-          </ButtonRow>
+              {canAnalyse && <Button label={analyseLabel} onPress={() => analyse(language)} />}
+            </ButtonRow>
+          </View>
         </>
       )}
     </Screen>
@@ -96,4 +94,5 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 120, overflow: 'hidden', borderRadius: radius.sheet },
   language: { position: 'absolute', top: spacing.md, left: spacing.md },
   notes: { gap: 2 },
+  actions: { marginTop: 'auto' },
 });

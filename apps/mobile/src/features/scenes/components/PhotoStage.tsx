@@ -43,7 +43,7 @@ export function PhotoStage({ uri, objects, words, onError }: Props) {
           <Image
             testID="scene-photo"
             source={{ uri }}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="memory"
             contentFit="contain"
             onLoad={({ source }) => setPhotoSize(source)}

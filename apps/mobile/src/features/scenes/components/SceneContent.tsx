@@ -66,7 +66,7 @@ export function SceneContent({ scene }: { scene: Scene }) {
         ref={scrollRef}
         bounces={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsHeaderOpaque(nativeEvent.contentOffset.y > panelOffset)}
+        onScroll={({ nativeEvent }) => setIsHeaderOpaque(nativeEvent.contentOffset.y > spacing.xs)}
       >
         <View
           onLayout={({ nativeEvent }) =>
@@ -84,7 +84,7 @@ export function SceneContent({ scene }: { scene: Scene }) {
             <MissingPhoto />
           )}
         </View>
-        <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+        <View testID="scene-panel" style={[styles.panel, { backgroundColor: colors.surface }]}>
           <SheetHandle />
           <SceneSummary scene={scene} isRemoving={isRemoving} onOpenTutor={openTutor} />
           <ObjectList

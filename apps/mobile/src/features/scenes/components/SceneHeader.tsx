@@ -12,7 +12,7 @@ import { durations, shadows, sizes, spacing, useAppTheme } from '../../../theme'
 type Props = {
   scene: Scene;
   hasPhoto: boolean;
-  /** True once the panel has scrolled under the header, which then gets a background. */
+  /** True once the content has scrolled, so that no chip passes behind a floating button. */
   isOpaque: boolean;
   actions: MenuAction[];
 };
