@@ -1095,6 +1095,7 @@ components:
       - invalid_input
       - invalid_grant
       - not_authenticated
+      - account_deleted
       - adult_only
       - profile_read_only
       - consent_required

@@ -1,4 +1,4 @@
-import { getSession, useSessionStore } from '../stores/session';
+import { clearSession, getSession, useSessionStore } from '../stores/session';
 import { ApiError, hasErrorCode } from './ApiError';
 import { refreshTokens } from './auth';
 
@@ -13,8 +13,8 @@ async function requestAccessToken(refreshToken: string): Promise<string> {
     return accessToken;
   } catch (error) {
     // Only the server's refusal ends the session; a network failure never does.
-    if (hasErrorCode(error, 'not_authenticated') && isCurrentSession()) {
-      useSessionStore.setState({ session: null, accessToken: null });
+    if (hasErrorCode(error, 'not_authenticated', 'account_deleted') && isCurrentSession()) {
+      clearSession({ isAccountDeleted: error.code === 'account_deleted' });
     }
     throw error;
   } finally {

@@ -25,12 +25,16 @@ export function useAccount(): UseQueryResult<Account> {
   });
 }
 
+/** Return today's count of `quota`. A cached `account` can be from before the last reset. */
+export function getCurrentUsage(account: Account, quota: Quota): number {
+  return Date.parse(account.resetsAt) <= Date.now() ? 0 : account.usage[quota];
+}
+
 /** Return how many calls of `quota` are left today, or undefined while the account loads. */
 export function useRemainingQuota(quota: Quota): number | undefined {
   const { data: account } = useAccount();
   if (!account) return undefined;
-  const hasUsageReset = Date.parse(account.resetsAt) <= new Date().getTime();
-  return Math.max(0, account.limits[quota] - (hasUsageReset ? 0 : account.usage[quota]));
+  return Math.max(0, account.limits[quota] - getCurrentUsage(account, quota));
 }
 
 export function getCachedAccount(): Account | undefined {

@@ -9,11 +9,12 @@ import {
   RequiredPinSetupScreen,
   useParentLock,
 } from '../features/parentPin';
-import { PlansScreen } from '../features/plans';
+import { PlansScreen, usePlanSync } from '../features/plans';
 import { PracticeScreen } from '../features/practice';
 import { ProfileFormScreen, ProfilePickerScreen } from '../features/profiles';
 import { ReportScreen } from '../features/report';
 import { SceneScreen } from '../features/scenes';
+import { AboutScreen } from '../features/settings';
 import { TutorScreen } from '../features/tutor';
 import { TermEditorScreen, WordDetailScreen } from '../features/wordDetail';
 import type { RootStackParamList } from '../routes';
@@ -47,6 +48,7 @@ export function AccountNavigator() {
   const activeProfileId = useActiveProfileId();
   const lastProfile = profiles?.find(({ id }) => id === activeProfileId) ?? null;
   const { profile, isPinSetupRequired } = useParentLock(lastProfile, profiles);
+  usePlanSync();
   useTimeZoneSync();
   useWordSync();
   useEventSocket();
@@ -75,6 +77,7 @@ export function AccountNavigator() {
         {profile && (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="About" component={AboutScreen} />
             {/* As a modal it has no back swipe on iOS to compete with the cards. */}
             <Stack.Screen
               name="Practice"

@@ -8,12 +8,20 @@ type SessionState = {
   /** Undefined until secure storage has been read; null when signed out. */
   session: Session | null | undefined;
   accessToken: string | null;
+  /** Whether the last session ended because its account was deleted. */
+  isAccountDeleted: boolean;
 };
 
 export const useSessionStore = create<SessionState>(() => ({
   session: undefined,
   accessToken: null,
+  isAccountDeleted: false,
 }));
+
+/** End the session on this phone. `useStoredSession` then removes what it stored. */
+export function clearSession(cause: { isAccountDeleted: boolean }): void {
+  useSessionStore.setState({ session: null, accessToken: null, ...cause });
+}
 
 /** Return the session, or throw `not_authenticated` when signed out. */
 export function getSession(): Session {

@@ -6,9 +6,10 @@ import { queryClient } from '../api/queryClient';
 import type { SessionTokens } from '../api/types';
 import { usePorts, type Ports } from '../ports';
 import { setActiveProfileId } from './activeProfile';
+import { eraseLocalData } from './localData';
 import { clearParentPin, loadParentPin } from './parentPin';
 import { closeSavedWordsStores } from './savedWords/registry';
-import { getSession, useSessionStore, type Session } from './session';
+import { clearSession, getSession, useSessionStore, type Session } from './session';
 
 type SecureStorage = Ports['secureStorage'];
 
@@ -28,7 +29,7 @@ export async function startSession(storage: SecureStorage, tokens: SessionTokens
 export function endSession(): void {
   // Offline, the token cannot be revoked; it is still removed from the phone.
   revokeRefreshToken(getSession().refreshToken).catch(() => undefined);
-  useSessionStore.setState({ session: null, accessToken: null });
+  clearSession({ isAccountDeleted: false });
 }
 
 async function readSession(storage: SecureStorage): Promise<Session | null> {
@@ -47,23 +48,27 @@ async function restoreSession(storage: SecureStorage): Promise<void> {
   useSessionStore.setState({ session });
 }
 
-async function removeSession(storage: SecureStorage): Promise<void> {
+async function removeSession(
+  { files, secureStorage }: Ports,
+  { accountId }: Session,
+): Promise<void> {
+  queryClient.clear();
+  // The session outlives the erasure, so an interrupted one is repeated at the next launch.
+  if (useSessionStore.getState().isAccountDeleted) await eraseLocalData(files, { accountId });
+  else void closeSavedWordsStores();
   // In this order, an interruption cannot leave a session without its PIN.
-  await storage.deleteItem(SESSION_KEY);
-  await clearParentPin(storage);
+  await secureStorage.deleteItem(SESSION_KEY);
+  await clearParentPin(secureStorage);
 }
 
 /** Restore the session at launch, and remove it from secure storage when it ends. */
 export function useStoredSession(): Session | null | undefined {
-  const { secureStorage } = usePorts();
+  const ports = usePorts();
   useEffect(() => {
-    void restoreSession(secureStorage);
+    void restoreSession(ports.secureStorage);
     return useSessionStore.subscribe((state, previousState) => {
-      if (state.session || !previousState.session) return;
-      queryClient.clear();
-      void closeSavedWordsStores();
-      void removeSession(secureStorage);
+      if (!state.session && previousState.session) void removeSession(ports, previousState.session);
     });
-  }, [secureStorage]);
+  }, [ports]);
   return useSessionStore((state) => state.session);
 }

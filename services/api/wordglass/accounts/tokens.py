@@ -64,7 +64,11 @@ def refresh_session_tokens(*, refresh_token: str) -> SessionTokens:
         token = parse_refresh_token(refresh_token)
     except TokenError:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED) from None
-    if not Account.objects.filter(pk=token["sub"], is_active=True).exists():
+    account = Account.objects.filter(pk=token["sub"]).first()
+    if account is None:
+        # This code makes the app erase its local copy of the account's data.
+        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+    if not account.is_active:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED)
     return SessionTokens(access_token=str(token.access_token), refresh_token=refresh_token)
 

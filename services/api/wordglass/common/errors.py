@@ -8,6 +8,7 @@ class ErrorCode(models.TextChoices):
     INVALID_INPUT = "invalid_input", "The request is invalid."
     INVALID_GRANT = "invalid_grant", "The authorization code is invalid, expired or already used."
     NOT_AUTHENTICATED = "not_authenticated", "The token is missing, invalid or expired."
+    ACCOUNT_DELETED = "account_deleted", "The account of the refreshToken was deleted."
     ADULT_ONLY = "adult_only", "The operation requires a profile with ageBand 'adult'."
     PROFILE_READ_ONLY = (
         "profile_read_only",
@@ -39,6 +40,7 @@ STATUS_CODES = {
     ErrorCode.INVALID_INPUT: 400,
     ErrorCode.INVALID_GRANT: 400,
     ErrorCode.NOT_AUTHENTICATED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.ADULT_ONLY: 403,
     ErrorCode.PROFILE_READ_ONLY: 403,
     ErrorCode.CONSENT_REQUIRED: 403,

@@ -1,3 +1,2 @@
-export function PlansScreen(): null {
-  return null;
-}
+export { usePlanSync } from './hooks/usePlanSync';
+export { PlansScreen } from './screens/PlansScreen';

@@ -1,3 +1,2 @@
-export function SettingsScreen(): null {
-  return null;
-}
+export { AboutScreen } from './screens/AboutScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -120,6 +120,19 @@ def test_tokens_of_a_deleted_account_get_401(api_client, tokens):
     assert refresh_session(tokens.refresh_token).status_code == 401
 
 
+def test_refresh_reports_that_the_account_was_deleted(api_client, tokens):
+    api_client.delete("/account")
+
+    assert refresh_session(tokens.refresh_token).json()["code"] == "account_deleted"
+
+
+def test_refresh_does_not_report_a_suspended_account_as_deleted(account, tokens):
+    account.is_active = False
+    account.save()
+
+    assert refresh_session(tokens.refresh_token).json()["code"] == "not_authenticated"
+
+
 def test_revocation_after_account_deletion_stores_nothing(api_client, tokens):
     api_client.delete("/account")
 
