@@ -14,7 +14,17 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+      createHash(algorithm).update(text).digest(encoding),
+    getRandomValues: randomFillSync,
+    randomUUID,
+  };
+});
 // Icons otherwise load their font after the first render, outside `act`.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('@gorhom/bottom-sheet', () => {

@@ -9,16 +9,6 @@ jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
 }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual('node:crypto');
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    CryptoEncoding: { BASE64: 'base64' },
-    getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
-    digestStringAsync: async (algorithm: string, text: string) =>
-      crypto.createHash(algorithm).update(text).digest('base64'),
-  };
-});
 
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 const browserSignIn = createBrowserSignIn('wordglass://auth');
