@@ -9,7 +9,7 @@ def build_chunk(body, more_body=False):
     return {"type": "http.request", "body": body, "more_body": more_body}
 
 
-async def echo_messages(scope, receive, send):
+async def send_back_messages(scope, receive, send):
     """An application that sends back the messages that are ready for it."""
     while True:
         try:
@@ -27,7 +27,7 @@ def send_request(messages, headers=()):
     async def send(message):
         sent_messages.append(message)
 
-    middleware = BufferedRequestMiddleware(echo_messages, max_body_size=4)
+    middleware = BufferedRequestMiddleware(send_back_messages, max_body_size=4)
     asyncio.run(middleware({"headers": headers}, receive, send))
     return sent_messages
 

@@ -31,7 +31,7 @@ class TcpProxy(LoopbackServer):
     def disable(self):
         self.is_enabled = False
         for client_socket in self.client_sockets.copy():
-            shut_down_socket(client_socket)
+            close_stream(client_socket)
 
     def enable(self):
         self.is_enabled = True
@@ -54,10 +54,10 @@ def copy_stream(source, destination):
         destination.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         while data := source.recv(65536):
             destination.sendall(data)
-    shut_down_socket(destination)
+    close_stream(destination)
 
 
-def shut_down_socket(connection):
+def close_stream(connection):
     with contextlib.suppress(OSError):
         connection.shutdown(socket.SHUT_RDWR)
 

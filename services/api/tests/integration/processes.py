@@ -7,7 +7,7 @@ from django.conf import settings
 from tests.integration.waiting import wait_until
 
 
-def forbid_file_writes():
+def disable_file_writes():
     resource.setrlimit(resource.RLIMIT_FSIZE, (0, 0))
 
 
@@ -37,7 +37,7 @@ class ManagedProcess:
             stdout=subprocess.PIPE,
             stderr=subprocess.STDOUT,
             text=True,
-            preexec_fn=None if self.can_write_files else forbid_file_writes,
+            preexec_fn=None if self.can_write_files else disable_file_writes,
         )
         threading.Thread(target=self.read_output, args=[self.process.stdout], daemon=True).start()
 

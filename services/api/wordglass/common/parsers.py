@@ -9,6 +9,6 @@ class JsonParser(CamelCaseJSONParser):
 
     def parse(self, *args: Any, **kwargs: Any) -> Any:
         try:
-            return super().parse(*args, **kwargs)
+            return super().parse(*args, **kwargs)  # type: ignore[no-untyped-call]  # No stubs exist.
         except RecursionError:
             raise ParseError("The JSON body is nested too deeply.") from None

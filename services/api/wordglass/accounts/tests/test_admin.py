@@ -3,8 +3,11 @@ from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Permission
 from django.core.management import call_command
 
+from tests.scenario import create_resources
+from wordglass.accounts.models import Account
 from wordglass.accounts.tests.factories import AccountFactory
 from wordglass.accounts.tests.sign_in import sign_in
+from wordglass.accounts.tokens import create_session_tokens
 
 pytestmark = pytest.mark.django_db
 
@@ -59,3 +62,20 @@ def test_account_deletion_removes_its_address_from_the_admin_log(staff_client, a
     api_client.delete("/account")
 
     assert not LogEntry.objects.exists()
+
+
+def test_staff_can_delete_an_account_with_its_data(staff_client, account, profile):
+    create_resources(profile)
+    create_session_tokens(account=account)
+
+    staff_client.post(f"/admin/accounts/account/{account.id}/delete/", {"post": "yes"})
+
+    assert not Account.objects.filter(id=account.id).exists()
+
+
+def test_deletion_page_shows_no_text_of_the_reader(staff_client, account, profile):
+    create_resources(profile)
+
+    page = staff_client.get(f"/admin/accounts/account/{account.id}/delete/").text
+
+    assert [text for text in ["Maya", "Café", "Tasse", "Nachricht"] if text in page] == []

@@ -15,7 +15,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         failed_task_names = []
-        for task_name, send_request in discover_provider_checks().items():
+        for task_name, send_request in find_provider_checks().items():
             start_time = time.perf_counter()
             try:
                 send_request()
@@ -28,7 +28,7 @@ class Command(BaseCommand):
             raise CommandError(f"Failed tasks: {', '.join(failed_task_names)}.")
 
 
-def discover_provider_checks() -> dict[str, Callable[[], object]]:
+def find_provider_checks() -> dict[str, Callable[[], object]]:
     """Merge PROVIDER_CHECKS, a sample request by task name, from each app's provider_checks.py."""
     provider_checks = {}
     for app_config in apps.get_app_configs():
