@@ -1,3 +1,5 @@
+from typing import Any
+
 from allauth.account.decorators import secure_admin_login
 from django.contrib import admin
 from django.http import HttpRequest
@@ -36,3 +38,8 @@ class AccountAdmin(admin.ModelAdmin[Account]):
     def has_add_permission(self, request: HttpRequest) -> bool:
         """An account is created by its first sign-in."""
         return False
+
+    def get_deleted_objects(self, objs: Any, request: HttpRequest) -> Any:
+        """Confirm a deletion with row counts only; the full list would show the reader's words."""
+        _, row_counts, missing_permissions, protected = super().get_deleted_objects(objs, request)
+        return [], row_counts, missing_permissions, protected
