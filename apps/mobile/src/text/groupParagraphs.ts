@@ -1,6 +1,7 @@
 // Line lengths are compared in characters, which skew, perspective and centering do not change.
 import type { LanguageRules } from './languages';
 import type { PageLine } from './pageLines';
+import { isAbbreviation } from './splitSentences';
 
 /** A line under this fraction of its block's longest line can be the last of a paragraph. */
 const SHORT_LINE_RATIO = 0.7;
@@ -29,8 +30,8 @@ function endsWithPrice(line: PageLine): boolean {
   return FINAL_PRICE.test(line.text.slice(-12));
 }
 
-function endsWithTerminator(line: PageLine): boolean {
-  return FINAL_TERMINATOR.test(line.text.slice(-12));
+function endsWithTerminator({ text, lastWord }: PageLine, rules: LanguageRules): boolean {
+  return FINAL_TERMINATOR.test(text.slice(-12)) && !isAbbreviation(lastWord.slice(0, -1), rules);
 }
 
 function startsWithLowercase(line: PageLine): boolean {
@@ -38,29 +39,45 @@ function startsWithLowercase(line: PageLine): boolean {
 }
 
 function endsMidPhrase({ lastWord, endsWithSoftHyphen }: PageLine, rules: LanguageRules): boolean {
+  if (lastWord.endsWith('.')) return rules.leadingAbbreviations.has(lastWord.slice(0, -1));
   // A single capital is a label, as in `Vitamin A`.
   const word = lastWord.length > 1 ? lastWord.toLowerCase() : lastWord;
   return endsWithSoftHyphen || FINAL_CONNECTOR.test(lastWord) || rules.linkingWords.has(word);
 }
 
-/** A block is a list if it has no sentence punctuation, or a third of its lines end like items. */
-function classifyBlock(lines: PageLine[]): Block {
-  const maxLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
-  const itemCount = lines.filter((line, lineIndex) => {
+function startsWithMarker(line: PageLine): boolean {
+  return BULLET.test(line.firstWord) || LIST_MARKER.test(line.firstWord);
+}
+
+function countItems(lines: PageLine[], maxLength: number, rules: LanguageRules): number {
+  return lines.filter((line, lineIndex) => {
     const nextLine = lines[lineIndex + 1];
     if (!nextLine) return endsWithPrice(line);
-    if (endsWithPrice(line)) return !startsWithLowercase(nextLine) || !/ \d+$/.test(line.text);
-    return (
-      isShort(line, nextLine, maxLength) &&
-      !endsWithTerminator(line) &&
-      !startsWithLowercase(nextLine)
-    );
+    // Prose also has numbers at line ends, but seldom with a currency or with decimals.
+    if (startsWithLowercase(nextLine)) return endsWithPrice(line) && !/^\d+$/.test(line.lastWord);
+    const isUnpunctuated = !endsWithTerminator(line, rules);
+    return endsWithPrice(line) || (isUnpunctuated && isShort(line, nextLine, maxLength));
   }).length;
-  const hasSentence = lines.some(
-    (line) => endsWithTerminator(line) || INNER_TERMINATOR.test(line.text),
+}
+
+/** A sign has a few capitalized words on each line, and no final punctuation. */
+function isSign(lines: PageLine[], rules: LanguageRules): boolean {
+  return (
+    lines.every((line) => line.elements.length <= MAX_ITEM_WORD_COUNT) &&
+    !lines.some(startsWithLowercase) &&
+    !lines.slice(-1).some((line) => endsWithTerminator(line, rules))
   );
-  const isList = !hasSentence || (itemCount >= 2 && itemCount * 3 >= lines.length);
-  return { lines, maxLength, isList };
+}
+
+/** A block is a list if it has no sentence punctuation, or a third of its lines end like items. */
+function classifyBlock(lines: PageLine[], rules: LanguageRules): Block {
+  const maxLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
+  const itemCount = countItems(lines, maxLength, rules);
+  const hasSentence = lines.some(
+    (line) => endsWithTerminator(line, rules) || INNER_TERMINATOR.test(line.text),
+  );
+  const hasItems = itemCount >= 2 && itemCount * 3 >= lines.length;
+  return { lines, maxLength, isList: !hasSentence || hasItems || isSign(lines, rules) };
 }
 
 /** Whether `next`, which starts in lowercase, is an item of a list that is all in lowercase. */
@@ -70,6 +87,7 @@ function isLowercaseItem(firstLine: PageLine, previous: PageLine, next: LineInBl
   return startsWithLowercase(firstLine) && previous.elements.length <= MAX_ITEM_WORD_COUNT;
 }
 
+/** Whether `next` belongs to the paragraph that runs from `firstLine` to `line`. */
 function continuesParagraph(
   firstLine: PageLine,
   { line, block }: LineInBlock,
@@ -77,19 +95,19 @@ function continuesParagraph(
   rules: LanguageRules,
 ): boolean {
   const isSameBlock = block === next.block;
-  const isFullProseLine = !block.isList && !isShort(line, next.line, block.maxLength);
-  if (BULLET.test(next.line.text)) return false;
-  if (endsMidPhrase(line, rules) && !LIST_MARKER.test(firstLine.firstWord)) return true;
-  if (LIST_MARKER.test(next.line.firstWord)) {
-    return isSameBlock && isFullProseLine && !LIST_MARKER.test(firstLine.firstWord);
+  const isFull = !isShort(line, next.line, block.maxLength);
+  if (startsWithMarker(next.line)) {
+    if (BULLET.test(next.line.firstWord) || startsWithMarker(firstLine)) return false;
+    return endsMidPhrase(line, rules) || (isSameBlock && isFull && !block.isList);
   }
   if (endsMidPhrase(line, rules)) return true;
   if (!isSameBlock) {
     const isRunningHead = block.lines.length === 1 && line.text === line.text.toUpperCase();
-    if (isRunningHead || endsWithTerminator(line)) return false;
+    if (isRunningHead || endsWithTerminator(line, rules)) return false;
   }
   if (startsWithLowercase(next.line)) return !isLowercaseItem(firstLine, line, next);
-  return isFullProseLine && (isSameBlock || (block.lines.length > 1 && !next.block.isList));
+  if (isSameBlock) return isFull && (!block.isList || startsWithMarker(firstLine));
+  return isFull && block.lines.length > 1 && !block.isList && !next.block.isList;
 }
 
 /** Group the lines of a page into paragraphs, headings and list items. */
@@ -97,7 +115,7 @@ export function groupParagraphs(blocks: PageLine[][], rules: LanguageRules): Pag
   const paragraphs: PageLine[][] = [];
   let paragraph: PageLine[] = [];
   let previous: LineInBlock | undefined;
-  for (const block of blocks.map(classifyBlock)) {
+  for (const block of blocks.map((lines) => classifyBlock(lines, rules))) {
     for (const line of block.lines) {
       const [firstLine] = paragraph;
       if (

@@ -13,6 +13,7 @@ const CANDIDATE = new RegExp(String.raw`([.!?…]+)(${CLOSERS})${FOOTNOTE_MARKS}
 const NEXT_WORD = /^[^\p{L}\d.,;:!?)]*(?:\.{3}\s?)?(\p{L}+|\d)/u;
 const WORD_BOUNDARY = /[\s([„“"«»‘/—–]|['’](?!s$)/;
 const INITIALS = /^(?:\p{L}{1,2}\.-?)*(?:\p{L}|(?<=\.)\p{L}{2})$/u;
+const STREET_SUFFIX = /[Ss]tr$/;
 const ROMAN_NUMERAL = /^[IVX]+$/;
 const ORDINAL = /^(?:\d{1,2}(?:\.-?|-))?\d{1,2}$|^\d{3}$/;
 const ENUMERATOR = /^(?:\d{1,2}(?:\.\d{1,2})*|[IVX]+|\p{L})$/u;
@@ -44,10 +45,18 @@ function isInsideBrackets({ before, isClosed, after }: Candidate): boolean {
 /** Whether the period after `word` can belong to an abbreviation, an initial or an ordinal. */
 function isAmbiguous(word: string, rules: LanguageRules): boolean {
   return (
-    includesAbbreviation(rules.ambiguousAbbreviations, word) ||
+    isAbbreviation(word, rules) ||
     INITIALS.test(word) ||
-    (rules.hasOrdinalPeriod && (ORDINAL.test(word) || ROMAN_NUMERAL.test(word))) ||
-    /[Ss]tr$/.test(word)
+    (rules.hasOrdinalPeriod && (ORDINAL.test(word) || ROMAN_NUMERAL.test(word)))
+  );
+}
+
+/** Whether `word`, without its period, is listed as an abbreviation that can continue a sentence. */
+export function isAbbreviation(word: string, rules: LanguageRules): boolean {
+  return (
+    includesAbbreviation(rules.leadingAbbreviations, word) ||
+    includesAbbreviation(rules.ambiguousAbbreviations, word) ||
+    STREET_SUFFIX.test(word)
   );
 }
 

@@ -20,7 +20,7 @@ export const english: LanguageRules = {
   linkingWords: createWordSet('a an and at by for from into of or the to with'),
   conjunctions: createWordSet('and or'),
   hyphenatedWord:
-    /^(?:self|well|half|all|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|one|two|three|four)-(?!(?:ish|ness|teen|teenth|ow|owed)$)/i,
+    /^(?:self|well|half|all|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|one|two|three|four)-(?!(?:ish|ness|teen|teenth|ow|owed|self)$)|-(?:based|known|covered|looking|shaped|year-old|in-law)$|-in-/i,
   speakerClause:
     /^(?:I|(?:M(?:r|rs|s)\.? )?\p{Lu}\p{Ll}+) (?:said|says?|asked|asks?|cried|shouted|whispered|replied|called|exclaimed)(?:[.,;]| \p{Ll}+ly\b)/u,
   hasOrdinalPeriod: false,

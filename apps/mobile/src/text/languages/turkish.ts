@@ -11,7 +11,7 @@ export const turkish: LanguageRules = {
     ama ancak ayrıca ben bir biz bu buna bunlar bunu bunun böyle daha fakat her ne o onlar onun
     sen siz sonra ve ya yani çünkü şimdi şu
   `),
-  linkingWords: createWordSet('bir ile ve veya'),
+  linkingWords: createWordSet('bir ve veya'),
   conjunctions: createWordSet('veya'),
   hasOrdinalPeriod: true,
 };

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,9 +32,6 @@ export function PagePhoto({
     width: viewportSize.width,
     height: Math.max(viewportSize.height - spacing.md, 0),
   });
-
-  // A taller panel shrinks the viewport, which can leave the translation out of bounds.
-  useEffect(() => zoomRef.current?.reset(false), [photoSize.width]);
 
   function selectToken(point: Point, onToken: (token: PageToken) => void): void {
     if (!zoomRef.current) return;

@@ -13,6 +13,7 @@ import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useScannedPage } from '../hooks/useScannedPage';
 import { PagePhoto } from './PagePhoto';
 import { PageText } from './PageText';
+import { PhotoBackdrop } from './PhotoBackdrop';
 import { RecognitionPanel } from './RecognitionPanel';
 import { WordsPanel } from './WordsPanel';
 
@@ -65,7 +66,7 @@ export function ScanResult({ photo, onClose }: Props) {
   );
 
   return (
-    <PhotoScreen toolbar={toolbar}>
+    <PhotoScreen toolbar={toolbar} background={<PhotoBackdrop uri={photo.uri} />}>
       {isTextView ? (
         <PageText language={language} {...pageProps} />
       ) : (
