@@ -29,7 +29,7 @@ type Props = {
 
 /** A whole screen that gets one photo from the camera or the photo library. */
 export function PhotoCapture({ title, hint, permissionText, toolbar, onPhoto }: Props) {
-  const { t } = useTranslation('camera');
+  const { t } = useTranslation(['camera', 'common']);
   const { photos, system } = usePorts();
   const { permission, requestPermission } = useCameraPermission();
   const { isLoading, isUndecodable, loadPhoto, clearError } = usePhotoLoader(onPhoto);

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { fitContainer, ResumableZoom, useTransformationState } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '../../../ports';
 import type { PageToken } from '../../../text/types';
@@ -26,7 +26,7 @@ export function PagePhoto({
   onTokenLongPress,
 }: PageViewProps & { photo: Photo }) {
   const { t } = useTranslation('scan');
-  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const { state: zoom, onUpdate } = useTransformationState('common');
   const [viewportSize, setViewportSize] = useState<Size>({ width: 0, height: 0 });
   const photoSize = fitContainer(photo.width / photo.height, {
     width: viewportSize.width,
@@ -34,9 +34,13 @@ export function PagePhoto({
   });
 
   function selectToken(point: Point, onToken: (token: PageToken) => void): void {
-    if (!zoomRef.current) return;
-    const layout = { ...zoomRef.current.getState(), viewportSize, photoSize };
-    const token = findNearestToken(page.tokens, point, layout);
+    const token = findNearestToken(page.tokens, point, {
+      viewportSize,
+      photoSize,
+      scale: zoom.scale.get(),
+      translateX: zoom.translateX.get(),
+      translateY: zoom.translateY.get(),
+    });
     if (token) onToken(token);
   }
 
@@ -60,7 +64,7 @@ export function PagePhoto({
         onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
         style={styles.viewport}
       >
-        <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} tapsEnabled={false} extendGestures>
+        <ResumableZoom onUpdate={onUpdate} maxScale={MAX_SCALE} tapsEnabled={false} extendGestures>
           <View testID="page-photo" style={photoSize}>
             {/* A disk cache would keep the photo after its file is deleted. */}
             <Image

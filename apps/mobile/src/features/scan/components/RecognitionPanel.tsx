@@ -13,7 +13,7 @@ const ILLUSTRATION_SIZE = 56;
 
 /** The panel while the page has no words to tap. */
 export function RecognitionPanel({ status, onRetry, onNewPhoto }: Props) {
-  const { t } = useTranslation('scan');
+  const { t } = useTranslation(['scan', 'common']);
   const trailing = {
     recognizing: <Spinner />,
     noText: <Illustration name="lightBulb" size={ILLUSTRATION_SIZE} />,

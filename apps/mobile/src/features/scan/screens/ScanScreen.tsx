@@ -8,7 +8,7 @@ import { useWordLanguage } from '../../../stores/wordLanguage';
 import { ScanResult } from '../components/ScanResult';
 
 export function ScanScreen() {
-  const { t } = useTranslation('scan');
+  const { t } = useTranslation(['scan', 'common']);
   const { photos } = usePorts();
   const [language, setLanguage] = useWordLanguage();
   const [photo, setPhoto] = useState<Photo | null>(null);
