@@ -51,4 +51,4 @@ export function WordList({ words }: { words: readonly SavedWord[] }) {
   );
 }
 
-const styles = StyleSheet.create({ noMatch: { padding: spacing.gutter } });
+const styles = StyleSheet.create({ noMatch: { paddingHorizontal: spacing.gutter } });

@@ -8,7 +8,10 @@ const TITLE_WIDTHS = ['45%', '60%', '35%', '50%'] as const;
 export function WordListSkeleton() {
   return (
     <View style={styles.list}>
-      <Skeleton height={88} style={styles.dueCard} />
+      <View style={styles.dueCard}>
+        <Skeleton height="100%" style={styles.dueCardFill} />
+        <Spinner />
+      </View>
       <Skeleton height={48} style={styles.searchField} />
       {TITLE_WIDTHS.map((width) => (
         <Card key={width} style={styles.row}>
@@ -19,14 +22,15 @@ export function WordListSkeleton() {
           </View>
         </Card>
       ))}
-      <Spinner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
-  dueCard: { borderRadius: radius.hero },
+  // Takes the space that is left, so that placeholders never scroll.
+  list: { height: 0, flexGrow: 1, gap: spacing.md, overflow: 'hidden' },
+  dueCard: { height: 88, justifyContent: 'center' },
+  dueCardFill: { position: 'absolute', borderRadius: radius.hero },
   searchField: { borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   thumbnail: { borderRadius: radius.thumbnail },

@@ -21,20 +21,31 @@ const STATE_TONES: Record<ReviewState, Tone> = {
   known: 'success',
 };
 
-const HEADWORD_FONT_SIZE = 17;
-/** The gutters, thumbnail, tag and Practise button of a row whose tag is beside the word. */
-const RESERVED_WIDTH = 255;
+const FONT_SIZE = 17;
+const LONG_WORD_FONT_SIZE = 14;
+/** The gutters, the thumbnail and the Practise button. */
+const RESERVED_WIDTH = 172;
+const TAG_WIDTH = 84;
 const MIN_LABEL_WIDTH = 100;
+
+/** A long word, a narrow window or large text moves the tag under the meaning. */
+function useRowLayout(headword: string): { isTagInline: boolean; fontSize: number } {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = width - RESERVED_WIDTH;
+  const wordWidth = estimateWordWidth(headword, FONT_SIZE);
+  return {
+    isTagInline: (Math.max(wordWidth, MIN_LABEL_WIDTH) + TAG_WIDTH) * fontScale <= availableWidth,
+    fontSize: wordWidth <= availableWidth ? FONT_SIZE : LONG_WORD_FONT_SIZE,
+  };
+}
 
 export function WordRow({ word }: { word: SavedWord }) {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { isReadOnly } = useActiveProfile();
   const deleteWord = useDeleteWord();
-  const { width, fontScale } = useWindowDimensions();
   const headword = formatHeadword(word);
-  const labelWidth = Math.max(estimateWordWidth(headword, HEADWORD_FONT_SIZE), MIN_LABEL_WIDTH);
-  const isTagInline = labelWidth * fontScale <= width - RESERVED_WIDTH;
+  const { isTagInline, fontSize } = useRowLayout(headword);
   const tag = <Tag label={t(`states.${word.reviewState}`)} tone={STATE_TONES[word.reviewState]} />;
 
   return (
@@ -50,7 +61,7 @@ export function WordRow({ word }: { word: SavedWord }) {
         >
           <WordThumbnail word={word} />
           <View style={styles.labels}>
-            <Text weight="semibold" language={word.lang} style={styles.headword}>
+            <Text weight="semibold" language={word.lang} style={{ fontSize }}>
               {headword}
             </Text>
             <Text
@@ -88,6 +99,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   labels: { flex: 1 },
-  headword: { fontSize: HEADWORD_FONT_SIZE },
   stackedTag: { flexDirection: 'row', marginTop: spacing.xs },
 });

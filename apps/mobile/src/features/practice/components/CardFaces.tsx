@@ -16,16 +16,22 @@ import { useActiveProfile } from '../../../stores/activeProfile';
 import type { SavedWord } from '../../../stores/savedWords';
 import { radius, shadows, spacing, useAppTheme } from '../../../theme';
 
-const MAX_PICTURE_SIZE = 168;
+const PICTURE_SIZE = 168;
+const COMPACT_PICTURE_SIZE = 84;
+const COMPACT_WINDOW_HEIGHT = 740;
 /** The screen's gutters and the card's padding. */
 const RESERVED_WIDTH = spacing.gutter * 4;
 
 type FaceProps = { word: SavedWord };
 type FrontProps = FaceProps & { onReveal: () => void };
 
+function useIsCompact(): boolean {
+  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+}
+
 function Picture({ word }: FaceProps) {
   const { colors } = useAppTheme();
-  const size = Math.min(MAX_PICTURE_SIZE, useWindowDimensions().height * 0.2);
+  const size = useIsCompact() ? COMPACT_PICTURE_SIZE : PICTURE_SIZE;
   if (!useWordImageSource(word)) return null;
   return (
     <View style={[styles.picture, { backgroundColor: colors.surface }]}>
@@ -120,10 +126,11 @@ export function MeaningFront({ word, onReveal }: FrontProps) {
 }
 
 export function CardBack({ word }: FaceProps) {
+  const isCompact = useIsCompact();
   const sentence = word.context ? { text: word.context, wordForm: word.term } : word.examples[0];
   useAnnouncement(`${formatHeadword(word)}: ${getShortMeaning(word)}`);
   return (
-    <View aria-live="polite" style={styles.face}>
+    <View aria-live="polite" style={[styles.face, isCompact && styles.compactFace]}>
       <Picture word={word} />
       <Headword word={word} />
       <Divider />
@@ -133,7 +140,11 @@ export function CardBack({ word }: FaceProps) {
             {word.translation}
           </Text>
         )}
-        <Text variant="explanation" align="center" language={word.explainLang}>
+        <Text
+          variant={isCompact ? 'body' : 'explanation'}
+          align="center"
+          language={word.explainLang}
+        >
           {word.explanation}
         </Text>
       </View>
@@ -144,6 +155,7 @@ export function CardBack({ word }: FaceProps) {
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  compactFace: { gap: spacing.xs, paddingBottom: 0 },
   picture: {
     alignSelf: 'center',
     marginVertical: spacing.xs,

@@ -22,7 +22,7 @@ function WaitingCards({ count }: { count: number }) {
     const depth = count - index;
     const offset = depth * WAITING_CARD_OFFSET;
     const position = { top: offset, left: offset, right: offset, bottom: -offset };
-    const look = { backgroundColor: colors.surface };
+    const look = { backgroundColor: colors.surface, opacity: 1 - depth * 0.3 };
     return <View key={depth} style={[styles.waitingCard, position, look]} />;
   });
 }
