@@ -15,6 +15,7 @@ export { Illustration } from './content/Illustration';
 export type { IllustrationName } from './content/illustrations';
 export { SectionLabel } from './content/SectionLabel';
 export { Tag } from './content/Tag';
+export { TappableText } from './content/TappableText';
 export { Text, type TextProps } from './content/Text';
 export { Banner, type Action } from './feedback/Banner';
 export { ErrorBanner } from './feedback/ErrorBanner';

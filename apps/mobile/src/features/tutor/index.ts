@@ -1,3 +1,2 @@
-export function TutorScreen(): null {
-  return null;
-}
+export { useConversationDownloads } from './hooks/useConversationDownloads';
+export { TutorScreen } from './screens/TutorScreen';
