@@ -6,17 +6,21 @@ import { getDirectoryPath } from '../storage/filePaths';
 import { evictStoredValues } from '../storage/storedValue';
 import { closeSavedWordsStores } from './savedWords/registry';
 
+/** Remove the records and queries of an account, profile or scene. Their keys contain its UUID. */
+export async function eraseRecords(ownerId: string): Promise<void> {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(ownerId) });
+  evictStoredValues(ownerId);
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(ownerId)));
+}
+
 /** Remove every record, query and file of a deleted profile or, without `profileId`, account. */
 export async function eraseLocalData(
   files: Ports['files'],
   scope: { accountId: string; profileId?: string },
 ): Promise<void> {
-  // Every storage key and query key contains its owner's id, which is a UUID.
   const ownerId = scope.profileId ?? scope.accountId;
   await closeSavedWordsStores(ownerId);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(ownerId) });
-  evictStoredValues(ownerId);
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(ownerId)));
+  await eraseRecords(ownerId);
   await files.delete(getDirectoryPath(scope));
 }

@@ -6,6 +6,7 @@ import { deleteScene, evictCachedScene } from '../../api/scenes';
 import type { Scene } from '../../api/types';
 import { usePorts } from '../../ports';
 import { useProfileScope } from '../../stores/activeProfile';
+import { eraseRecords } from '../../stores/localData';
 import { deleteScenePhoto } from '../../stores/scenePhotos';
 import { showErrorSnackbar } from '../feedback/showErrorSnackbar';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
@@ -25,6 +26,7 @@ export function DeleteSceneDialog({ scene, isVisible, onClose }: Props) {
       navigation.dispatch(StackActions.popTo('Home'));
       showSnackbar({ message: t('delete.done') });
       await evictCachedScene(scope, scene.id);
+      await eraseRecords(scene.id).catch(showErrorSnackbar);
       await deleteScenePhoto(files, scope, scene.id).catch(showErrorSnackbar);
     },
   });

@@ -1,0 +1,127 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { apiMock } from '../../../testing/apiMock';
+import { buildAccount, buildProfile } from '../../../testing/factories';
+import { emitPartialText } from '../../../testing/fakeWebSocket';
+import {
+  buildConversation,
+  buildTurn,
+  listSentRequests,
+  MESSAGES_PATH,
+  mockConversation,
+  mockTurn,
+  renderChat,
+} from '../testing/renderChat';
+
+const REPLY = 'Tu peux allumer le lampe ?';
+
+function holdTurn() {
+  apiMock.onPost(MESSAGES_PATH).reply(() => new Promise(() => {}));
+}
+
+test('shows a sent reply at once, with a typing indicator', async () => {
+  holdTurn();
+  const { sendReply } = await renderChat();
+
+  await sendReply(REPLY);
+
+  expect(screen.getByText(REPLY)).toBeOnTheScreen();
+  expect(screen.getByLabelText('The tutor is writing')).toBeOnTheScreen();
+});
+
+test("shows the tutor's text while it is being written", async () => {
+  holdTurn();
+  const { sendReply } = await renderChat();
+  await sendReply(REPLY);
+
+  await emitPartialText(listSentRequests()[0].requestId, 'Voilà ! Où');
+
+  expect(screen.getByText('Voilà ! Où')).toBeOnTheScreen();
+});
+
+test('scores a reply', async () => {
+  mockTurn();
+  const { sendReply } = await renderChat();
+
+  await sendReply(REPLY);
+
+  expect(await screen.findByLabelText('Overall 8.5 out of 10')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Grammar' })).toHaveAccessibilityValue({ now: 7 });
+});
+
+test('marks the words that a reply used', async () => {
+  mockTurn();
+  const { sendReply } = await renderChat();
+
+  await sendReply(REPLY);
+
+  expect(await screen.findByRole('button', { name: 'lampe, used' })).toBeOnTheScreen();
+});
+
+test('retries a failed reply under the same request id', async () => {
+  apiMock.onPost(MESSAGES_PATH).timeout();
+  const { user, sendReply } = await renderChat();
+  await sendReply(REPLY);
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(listSentRequests()).toHaveLength(2));
+  expect(listSentRequests()[1]).toEqual(listSentRequests()[0]);
+});
+
+test('returns a failed reply to the field for editing', async () => {
+  apiMock.onPost(MESSAGES_PATH).networkError();
+  const { user, field, sendReply } = await renderChat();
+  await sendReply(REPLY);
+
+  await user.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  expect(field).toHaveDisplayValue(REPLY);
+});
+
+test('shows a turn once, without an error, when only its response was lost', async () => {
+  apiMock.onPost(MESSAGES_PATH).reply(({ data }) => {
+    mockConversation(buildConversation([buildTurn(JSON.parse(data).requestId)]));
+    return [502, ''];
+  });
+  const { sendReply } = await renderChat();
+
+  await sendReply(REPLY);
+
+  await screen.findByLabelText('Overall 8.5 out of 10');
+  expect(screen.getAllByText(REPLY)).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('does not send a blank reply', async () => {
+  const { sendReply } = await renderChat();
+
+  await sendReply('  \n ');
+
+  expect(listSentRequests()).toEqual([]);
+});
+
+test('names the limit of a reply that is too long', async () => {
+  const { sendReply } = await renderChat();
+
+  await sendReply('a'.repeat(501));
+
+  expect(screen.getByText('Use at most 500 characters. This has 501.')).toBeOnTheScreen();
+  expect(listSentRequests()).toEqual([]);
+});
+
+test('disables the field and links to Plans when no turns are left', async () => {
+  const usage = { ...buildAccount().usage, turns: 40 };
+  const { user, field, navigationActions } = await renderChat({ account: buildAccount({ usage }) });
+
+  await user.press(screen.getByRole('button', { name: 'See plans' }));
+
+  expect(field).toBeDisabled();
+  expect(navigationActions).toMatchObject([{ name: 'Plans' }]);
+});
+
+test('disables the field of a read-only profile', async () => {
+  const { field } = await renderChat({ profile: buildProfile({ isReadOnly: true }) });
+
+  expect(field).toBeDisabled();
+});
