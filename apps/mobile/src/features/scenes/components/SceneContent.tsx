@@ -30,7 +30,7 @@ export function SceneContent({ scene }: { scene: Scene }) {
   const [isRemoving, setIsRemoving] = useState(false);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  // The scroll offset at which the panel reaches the header.
+  // The scroll offset at which the header hides the whole photo.
   const [panelOffset, setPanelOffset] = useState(0);
   const hasPhoto = photoUri !== null && !isPhotoUnreadable;
   const openTutor = () => navigation.navigate('Tutor', { sceneId: scene.id });
@@ -69,9 +69,7 @@ export function SceneContent({ scene }: { scene: Scene }) {
         onScroll={({ nativeEvent }) => setIsHeaderOpaque(nativeEvent.contentOffset.y > spacing.xs)}
       >
         <View
-          onLayout={({ nativeEvent }) =>
-            setPanelOffset(nativeEvent.layout.height - PANEL_OVERLAP - headerHeight)
-          }
+          onLayout={({ nativeEvent }) => setPanelOffset(nativeEvent.layout.height - headerHeight)}
         >
           {hasPhoto ? (
             <PhotoStage
