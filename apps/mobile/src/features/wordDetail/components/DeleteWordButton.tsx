@@ -27,4 +27,4 @@ export function DeleteWordButton({ card }: { card: SavedWord }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ button: { alignSelf: 'center', marginTop: 'auto' } });

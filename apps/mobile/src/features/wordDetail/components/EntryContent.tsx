@@ -79,7 +79,7 @@ export function EntryContent({ word, selection, substitution }: Props) {
               ? { text: contextTranslation, language: explainLang }
               : undefined
           }
-          editableSelection={selection ?? substitution?.selection}
+          editableSelection={selection}
         />
       )}
       <ExampleList entry={entry} isTranslated={isTranslated} />

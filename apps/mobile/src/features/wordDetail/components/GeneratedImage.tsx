@@ -9,8 +9,6 @@ import { useFileUri } from '../../../ports';
 import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
 import { durations, radius, spacing, useAppTheme } from '../../../theme';
 
-export const IMAGE_HEIGHT = 190;
-
 export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: string }) {
   const { t } = useTranslation('wordDetail');
   const { colors } = useAppTheme();
@@ -26,26 +24,15 @@ export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: st
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
       {uri && (
-        <>
-          {/* The image is square. A blurred copy fills the frame, so that nothing is cropped. */}
-          <Image
-            source={{ uri }}
-            alt=""
-            aria-hidden
-            blurRadius={40}
-            cachePolicy="memory"
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
-          <Image
-            source={{ uri }}
-            accessible
-            alt={t('image.label', { term: card.lemma })}
-            contentFit="contain"
-            cachePolicy="memory"
-            transition={durations.medium}
-            style={StyleSheet.absoluteFill}
-          />
-        </>
+        <Image
+          source={{ uri }}
+          accessible
+          accessibilityLabel={t('image.label', { term: card.lemma })}
+          // A disk cache would keep a copy of a deleted word's image.
+          cachePolicy="memory"
+          transition={durations.medium}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <IconButton
         icon="flag-outline"
@@ -61,8 +48,6 @@ export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: st
 }
 
 const styles = StyleSheet.create({
-  frame: { height: IMAGE_HEIGHT, borderRadius: radius.hero, overflow: 'hidden' },
-  // Scaled so that the blur's transparent edge lies outside the frame.
-  backdrop: { transform: [{ scale: 1.5 }] },
+  frame: { aspectRatio: 3 / 2, borderRadius: radius.hero, overflow: 'hidden' },
   reportButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

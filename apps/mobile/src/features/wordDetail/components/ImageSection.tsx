@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../stores/network';
 import type { SavedWord } from '../../../stores/savedWords';
 import { radius, spacing, useAppTheme } from '../../../theme';
 import { useImageRequestStates } from '../images/imageRequests';
-import { GeneratedImage, IMAGE_HEIGHT } from './GeneratedImage';
+import { GeneratedImage } from './GeneratedImage';
 
 function ImageFailure({ error }: { error: unknown }) {
   const { t } = useTranslation('wordDetail');
@@ -49,7 +49,7 @@ export function ImageSection({ card }: { card: SavedWord }) {
 
 const styles = StyleSheet.create({
   progress: {
-    minHeight: IMAGE_HEIGHT,
+    minHeight: 190,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -18,7 +18,7 @@ export function TranslationRow({ entry, isOn, onChange }: Props) {
     <>
       <View style={styles.row}>
         <View aria-live="polite" style={styles.translation}>
-          {isOn && entry.translation && (
+          {isOn && entry.translation ? (
             <>
               <Icon name="language" size={20} color="primary" />
               <Text
@@ -30,6 +30,10 @@ export function TranslationRow({ entry, isOn, onChange }: Props) {
                 {entry.translation}
               </Text>
             </>
+          ) : (
+            <Text role="heading" variant="section" style={styles.text}>
+              {t('meaning')}
+            </Text>
           )}
         </View>
         <SwitchRow label={t('translate')} value={isOn} onChange={onChange} />
