@@ -2,99 +2,84 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from '../../../api/ApiError';
-import { Button, ButtonRow, IconButton, showErrorSnackbar } from '../../../components';
+import { Button, ButtonRow, IconButton } from '../../../components';
 import { useActiveProfile } from '../../../stores/activeProfile';
-import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
 import { sizes, spacing } from '../../../theme';
-import { correctSpelling, type DisplayedWord } from '../displayedWord';
-import { useSavedCard } from '../hooks/useSavedCard';
+import type { DisplayedWord } from '../displayedWord';
+import { useEntryActions } from '../hooks/useEntryActions';
 import type { Substitution } from '../hooks/useWordDetail';
-import { generateWordImage, useImageRequestStates } from '../images/imageRequests';
 import { SavedStatus } from './SavedStatus';
 
 type Props = { word: DisplayedWord; substitution?: Substitution };
 
-function useCanGenerateImage(card: SavedWord | undefined): boolean {
-  const state = useImageRequestStates((states) => card && states[card.id]);
-  if (state?.status === 'failed') return !hasErrorCode(state.error, 'content_refused');
-  return !card?.imageId;
-}
+const MAIN_BUTTONS = {
+  save: { labelKey: 'common:actions.save', icon: 'bookmark-outline' },
+  saveAnotherMeaning: { labelKey: 'saveAnotherMeaning', icon: 'bookmarks-outline' },
+  explainInSentence: { labelKey: 'explainInSentence', icon: 'sparkles' },
+} as const;
 
-export function EntryActions({ word, substitution }: Props) {
-  const { t } = useTranslation(['wordDetail', 'common']);
-  const navigation = useNavigation();
-  const { id: profileId, isReadOnly } = useActiveProfile();
-  const store = useSavedWordsStore();
-  const { card, isOtherMeaning } = useSavedCard(word);
-  const explainInContext =
-    substitution?.source === 'savedWord' && substitution.selection.context
-      ? substitution.sendRequest
-      : undefined;
-  const hasImageButton = useCanGenerateImage(card) && !explainInContext && !isOtherMeaning;
-
-  /** Save the word unless it is saved, then run `action` on its card. */
-  function runWithCard(action?: (savedCard: SavedWord) => unknown): void {
-    const savedCard = card ? Promise.resolve(card) : store.saveWord(correctSpelling(word));
-    savedCard.then(action).catch(showErrorSnackbar);
-  }
-
-  const practiseButton = (
+function PractiseButton({ isPrimary, onPress }: { isPrimary?: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
     <Button
-      label={t('common:actions.practise')}
+      label={t('actions.practise')}
       icon="school"
-      variant={hasImageButton || explainInContext || isOtherMeaning ? 'tonal' : 'primary'}
-      isDisabled={isReadOnly}
-      onPress={() => runWithCard(({ id }) => navigation.navigate('Practice', { wordId: id }))}
+      variant={isPrimary ? 'primary' : 'tonal'}
+      isDisabled={useActiveProfile().isReadOnly}
+      onPress={onPress}
     />
   );
+}
 
+export function SecondaryActions({ word, substitution }: Props) {
+  const { t } = useTranslation('wordDetail');
+  const { isReadOnly } = useActiveProfile();
+  const { isSaved, mainAction, generateImage, openPractice } = useEntryActions(word, substitution);
+  return (
+    <ButtonRow>
+      {isSaved && mainAction && <SavedStatus />}
+      {generateImage && (
+        <Button
+          label={t('image.generate')}
+          icon="sparkles"
+          variant="tonal"
+          isDisabled={isReadOnly}
+          onPress={generateImage}
+        />
+      )}
+      <PractiseButton onPress={openPractice} />
+    </ButtonRow>
+  );
+}
+
+/** With `isCompact`, only the main row: the caller puts `SecondaryActions` in the content. */
+export function EntryFooter({ word, substitution, isCompact }: Props & { isCompact: boolean }) {
+  const { t } = useTranslation(['wordDetail', 'common']);
+  const navigation = useNavigation();
+  const { isReadOnly } = useActiveProfile();
+  const { mainAction, generateImage, openPractice } = useEntryActions(word, substitution);
+  const isPractiseOnlyAction = !mainAction && !generateImage;
   return (
     <>
-      {explainInContext && (
-        <Button
-          label={t('explainInSentence')}
-          icon="sparkles"
-          isDisabled={isReadOnly}
-          onPress={explainInContext}
-        />
-      )}
-      {isOtherMeaning && (
-        <Button
-          label={t('saveAnotherMeaning')}
-          icon="bookmarks-outline"
-          isDisabled={isReadOnly}
-          onPress={() => store.saveAnotherMeaning(correctSpelling(word)).catch(showErrorSnackbar)}
-        />
-      )}
-      {hasImageButton && (
-        <ButtonRow>
-          <Button
-            label={t('image.generate')}
-            icon="sparkles"
-            variant="tonal"
-            isDisabled={isReadOnly}
-            onPress={() =>
-              runWithCard((savedCard) => generateWordImage(store, profileId, savedCard))
-            }
-          />
-          {practiseButton}
-        </ButtonRow>
+      {!isCompact && !isPractiseOnlyAction && (
+        <SecondaryActions word={word} substitution={substitution} />
       )}
       <View style={styles.row}>
         <View style={styles.buttons}>
           <ButtonRow>
-            {card ? (
-              <SavedStatus />
-            ) : (
+            {mainAction ? (
               <Button
-                label={t('common:actions.save')}
-                icon="bookmark-outline"
+                label={t(MAIN_BUTTONS[mainAction.type].labelKey)}
+                icon={MAIN_BUTTONS[mainAction.type].icon}
                 isDisabled={isReadOnly}
-                onPress={() => runWithCard()}
+                onPress={mainAction.run}
               />
+            ) : (
+              <SavedStatus />
             )}
-            {!hasImageButton && practiseButton}
+            {!isCompact && isPractiseOnlyAction && (
+              <PractiseButton isPrimary onPress={openPractice} />
+            )}
           </ButtonRow>
         </View>
         <IconButton

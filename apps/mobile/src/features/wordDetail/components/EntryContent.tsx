@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,13 @@ import { SpokenRow } from './SpokenRow';
 import { SubstitutionNotice } from './SubstitutionNotice';
 import { TranslationRow } from './TranslationRow';
 
-type Props = { word: DisplayedWord; selection?: WordSelection; substitution?: Substitution };
+type Props = {
+  word: DisplayedWord;
+  selection?: WordSelection;
+  substitution?: Substitution;
+  /** Follows the examples. */
+  children?: ReactNode;
+};
 
 const SCENE_CROP_SIZE = 148;
 
@@ -34,7 +40,7 @@ function SceneCrop({ word }: { word: DisplayedWord }) {
   );
 }
 
-export function EntryContent({ word, selection, substitution }: Props) {
+export function EntryContent({ word, selection, substitution, children }: Props) {
   const { t } = useTranslation('wordDetail');
   const { entry, context } = word;
   const { term, correctedTerm, contextTranslation, explainLang } = entry;
@@ -83,6 +89,7 @@ export function EntryContent({ word, selection, substitution }: Props) {
         />
       )}
       <ExampleList entry={entry} isTranslated={isTranslated} />
+      {children}
       {ownCard && <DeleteWordButton card={ownCard} />}
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../api/ApiError';
-import { Button, StateView, useErrorMessage } from '../../../components';
+import { Banner, Button, StateView, useErrorMessage } from '../../../components';
 import type { WordSelection } from '../../../routes';
 import { useDeferAction } from '../hooks/useDeferAction';
 import { SelectionContextCard } from './ContextCard';
@@ -10,10 +10,12 @@ import { Headword } from './Headword';
 
 type Props = { selection: WordSelection; error: Error };
 
-export function FailureContent({ selection, error }: Props) {
+export function FailureContent({ selection, error, isCompact }: Props & { isCompact: boolean }) {
   const { t } = useTranslation('wordDetail');
-  const { illustration, title, message } = useErrorMessage(error);
-  const isOffline = hasErrorCode(error, 'offline');
+  const { illustration, icon, tone, ...standardText } = useErrorMessage(error);
+  const { title, message } = hasErrorCode(error, 'offline')
+    ? { title: t('offline.title'), message: t('offline.message') }
+    : standardText;
   return (
     <>
       <Headword
@@ -22,13 +24,11 @@ export function FailureContent({ selection, error }: Props) {
         canSpeak={!hasErrorCode(error, 'word_unsuitable')}
       />
       <SelectionContextCard selection={selection} />
-      <StateView
-        isAlert
-        isCompact
-        illustration={illustration}
-        title={isOffline ? t('offline.title') : title}
-        message={isOffline ? t('offline.message') : message}
-      />
+      {isCompact ? (
+        <Banner isAlert icon={icon} tone={tone} title={title} message={message} />
+      ) : (
+        <StateView isAlert isCompact illustration={illustration} title={title} message={message} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePartialText } from '../../../api/events';
-import { Button, Skeleton, Spinner, Text } from '../../../components';
+import { Button, Skeleton, Spinner, Text, useAnnouncement } from '../../../components';
 import type { WordSelection } from '../../../routes';
 import { useActiveProfile } from '../../../stores/activeProfile';
 import { spacing, typography } from '../../../theme';
@@ -50,15 +50,23 @@ export function LoadingContent({ selection, requestId, isSlow }: Props) {
         <Skeleton />
         <Skeleton width="80%" />
       </View>
-      <View aria-live="polite">
-        <Spinner label={t(isSlow ? 'slow' : 'loading')} />
-      </View>
+      {!isSlow && <Spinner label={t('loading')} />}
     </>
   );
 }
 
 export function SlowActions({ selection }: { selection: WordSelection }) {
-  return <Button {...useDeferAction(selection)} icon="time-outline" variant="tonal" />;
+  const { t } = useTranslation('wordDetail');
+  const deferAction = useDeferAction(selection);
+  useAnnouncement(t('slow'));
+  return (
+    <>
+      <View aria-live="polite">
+        <Spinner label={t('slow')} />
+      </View>
+      <Button {...deferAction} icon="time-outline" variant="tonal" />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,34 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../api/ApiError';
 import { ErrorState, Sheet } from '../../../components';
 import { useRouteParams, type RootStackParamList } from '../../../routes';
-import { EntryActions } from '../components/EntryActions';
+import { EntryFooter, SecondaryActions } from '../components/EntryActions';
 import { EntryContent } from '../components/EntryContent';
 import { FailureActions, FailureContent } from '../components/FailureContent';
 import { LoadingContent, SlowActions } from '../components/LoadingContent';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { useIsSlow } from '../hooks/useIsSlow';
 import { useWordDetail, type WordDetailState } from '../hooks/useWordDetail';
 
-function renderContent(state: WordDetailState, isSlow: boolean): ReactNode {
+type Layout = { isSlow: boolean; isCompact: boolean };
+
+function renderContent(state: WordDetailState, { isSlow, isCompact }: Layout): ReactNode {
   switch (state.status) {
     case 'loading':
       return <LoadingContent {...state} isSlow={isSlow} />;
     case 'failed':
-      return <FailureContent {...state} />;
+      return <FailureContent {...state} isCompact={isCompact} />;
     case 'ready':
-      return <EntryContent {...state} />;
+      return <EntryContent {...state}>{isCompact && <SecondaryActions {...state} />}</EntryContent>;
     case 'deleted':
       return <ErrorState error={new ApiError('not_found')} isCompact />;
   }
 }
 
-function renderFooter(state: WordDetailState, isSlow: boolean): ReactNode {
+function renderFooter(state: WordDetailState, { isSlow, isCompact }: Layout): ReactNode {
   switch (state.status) {
     case 'loading':
       return isSlow && state.selection && <SlowActions selection={state.selection} />;
     case 'failed':
       return <FailureActions {...state} onRetry={state.sendRequest} />;
     case 'ready':
-      return <EntryActions {...state} />;
+      return <EntryFooter {...state} isCompact={isCompact} />;
     case 'deleted':
       return null;
   }
@@ -40,10 +43,10 @@ function renderFooter(state: WordDetailState, isSlow: boolean): ReactNode {
 function WordDetailSheet({ params }: { params: RootStackParamList['WordDetail'] }) {
   const { t } = useTranslation('wordDetail');
   const state = useWordDetail(params);
-  const isSlow = useIsSlow(state.status === 'loading');
+  const layout = { isSlow: useIsSlow(state.status === 'loading'), isCompact: useIsCompactWindow() };
   return (
-    <Sheet label={t('title')} height="tall" footer={renderFooter(state, isSlow)}>
-      {renderContent(state, isSlow)}
+    <Sheet label={t('title')} height="tall" footer={renderFooter(state, layout)}>
+      {renderContent(state, layout)}
     </Sheet>
   );
 }
