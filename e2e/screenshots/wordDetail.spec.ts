@@ -91,3 +91,16 @@ test('same language, and a refused image', async ({ page, app, lookup, t, captur
   await expect(page.getByText(t('wordDetail:image.refused'))).toBeVisible();
   await captureScreen('word-image-refused');
 });
+
+test('scene word', async ({ page, app, lookup, t, captureScreen }) => {
+  await app.open({ scenes: ['desk'] });
+  await page.getByRole('tab', { name: t('tabs.library') }).click();
+  await page.getByRole('tab', { name: t('library:segments.scenes'), exact: true }).click();
+  await page.getByText('Au bureau').click();
+  await page
+    .getByRole('button', { name: /étagère/ })
+    .first()
+    .click();
+  await lookup.waitForEntry();
+  await captureScreen('word-from-scene');
+});

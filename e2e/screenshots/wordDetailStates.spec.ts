@@ -66,3 +66,11 @@ test('offline', async ({ page, app, lookup, network, t, captureScreen }) => {
   await lookup.waitForEntry();
   await captureScreen('word-offline-fallback');
 });
+
+test('consent declined', async ({ page, app, lookup, t, captureScreen }) => {
+  await app.open({ hasAiConsent: false });
+  await lookup.submit('écluse');
+  await page.getByRole('button', { name: t('consent:decline') }).click();
+  await expect(lookup.sheet.getByText(t('errors.consent_required.title'))).toBeVisible();
+  await captureScreen('word-consent-declined');
+});
