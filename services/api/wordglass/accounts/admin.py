@@ -1,6 +1,8 @@
 from typing import Any
 
+import allauth.account.admin  # noqa: F401 (registers the page that is removed below)
 from allauth.account.decorators import secure_admin_login
+from allauth.account.models import EmailAddress
 from django.contrib import admin
 from django.http import HttpRequest
 
@@ -10,6 +12,8 @@ from wordglass.accounts.models import Account
 admin.site.site_header = "Wordglass administration"
 admin.site.site_title = "Wordglass"
 admin.site.site_url = None
+# An account has one address, which the account page shows.
+admin.site.unregister(EmailAddress)
 # Staff have no passwords; they sign in with an emailed code.
 admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign]
 

@@ -6,7 +6,7 @@
     <div style="max-width: 400px; margin: 0 auto; padding: 24px; border-radius: 16px; background: #ffffff">
       <p style="margin: 0; color: #1565c0; font-size: 22px; font-weight: 700">Wordglass</p>
       <p>{% translate "Enter this code to sign in to Wordglass:" %}</p>
-      <p style="padding: 16px; border-radius: 16px; background: #e3f2fd; font-size: 28px; font-weight: 700; letter-spacing: 3px; text-align: center">{{ code }}</p>
+      <p style="padding: 16px 8px; border-radius: 16px; background: #e3f2fd; font-size: 24px; font-weight: 700; letter-spacing: 2px; text-align: center; white-space: nowrap">{{ code }}</p>
       <p style="margin: 0; color: #566579; font-size: 14px">{% translate "It works for 10 minutes. Never share it. If you didn’t ask for it, you can ignore this email." %}</p>
     </div>
   </body>

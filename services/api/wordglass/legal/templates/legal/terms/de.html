@@ -3,7 +3,7 @@
 {% block title %}Nutzungsbedingungen{% endblock %}
 
 {% block content %}
-  <h1>Nutzungsbedingungen</h1>
+  <h1>Nutzungs&shy;bedingungen</h1>
   <p class="lead">Diese Bedingungen gelten zwischen dir und {{ operator_name }}, wenn du Wordglass
     nutzt.</p>
   <section>
