@@ -12,7 +12,7 @@ function getWordDetail(page: Page) {
 }
 
 /** Moves two fingers apart around `center`, which zooms in about threefold. */
-async function pinchOpen(page: Page, center: { x: number; y: number }) {
+async function performPinch(page: Page, center: { x: number; y: number }) {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (offset: number) => [
     { id: 0, x: center.x - offset, y: center.y },
@@ -58,7 +58,7 @@ test('a tap selects the word under the finger after zooming in', async ({ page, 
   await app.open();
   await takePhoto(page);
 
-  await pinchOpen(page, await getWordPosition(page, 'fr-menu', 'beurre'));
+  await performPinch(page, await getWordPosition(page, 'fr-menu', 'beurre'));
   await expect
     .poll(async () => (await page.getByTestId('page-photo').boundingBox())?.width)
     .toBeGreaterThan(700);

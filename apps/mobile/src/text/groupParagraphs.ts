@@ -26,37 +26,37 @@ function isShort(line: PageLine, nextLine: PageLine, maxLength: number): boolean
   return length < SHORT_LINE_RATIO * maxLength && length + nextLine.firstWord.length < maxLength;
 }
 
-function endsWithPrice(line: PageLine): boolean {
+function hasFinalPrice(line: PageLine): boolean {
   return FINAL_PRICE.test(line.text.slice(-12));
 }
 
-function endsWithTerminator({ text, lastWord }: PageLine, rules: LanguageRules): boolean {
+function hasFinalTerminator({ text, lastWord }: PageLine, rules: LanguageRules): boolean {
   return FINAL_TERMINATOR.test(text.slice(-12)) && !isAbbreviation(lastWord.slice(0, -1), rules);
 }
 
-function startsWithLowercase(line: PageLine): boolean {
+function hasLowercaseStart(line: PageLine): boolean {
   return LOWERCASE_START.test(line.firstWord);
 }
 
-function endsMidPhrase({ lastWord, endsWithSoftHyphen }: PageLine, rules: LanguageRules): boolean {
+function isUnfinished({ lastWord, endsWithSoftHyphen }: PageLine, rules: LanguageRules): boolean {
   if (lastWord.endsWith('.')) return rules.leadingAbbreviations.has(lastWord.slice(0, -1));
   // A single capital is a label, as in `Vitamin A`.
   const word = lastWord.length > 1 ? lastWord.toLowerCase() : lastWord;
   return endsWithSoftHyphen || FINAL_CONNECTOR.test(lastWord) || rules.linkingWords.has(word);
 }
 
-function startsWithMarker(line: PageLine): boolean {
+function hasListMarker(line: PageLine): boolean {
   return BULLET.test(line.firstWord) || LIST_MARKER.test(line.firstWord);
 }
 
 function countItems(lines: PageLine[], maxLength: number, rules: LanguageRules): number {
   return lines.filter((line, lineIndex) => {
     const nextLine = lines[lineIndex + 1];
-    if (!nextLine) return endsWithPrice(line);
+    if (!nextLine) return hasFinalPrice(line);
     // Prose also has numbers at line ends, but seldom with a currency or with decimals.
-    if (startsWithLowercase(nextLine)) return endsWithPrice(line) && !/^\d+$/.test(line.lastWord);
-    const isUnpunctuated = !endsWithTerminator(line, rules);
-    return endsWithPrice(line) || (isUnpunctuated && isShort(line, nextLine, maxLength));
+    if (hasLowercaseStart(nextLine)) return hasFinalPrice(line) && !/^\d+$/.test(line.lastWord);
+    const isUnpunctuated = !hasFinalTerminator(line, rules);
+    return hasFinalPrice(line) || (isUnpunctuated && isShort(line, nextLine, maxLength));
   }).length;
 }
 
@@ -64,8 +64,8 @@ function countItems(lines: PageLine[], maxLength: number, rules: LanguageRules):
 function isSign(lines: PageLine[], rules: LanguageRules): boolean {
   return (
     lines.every((line) => line.elements.length <= MAX_ITEM_WORD_COUNT) &&
-    !lines.some(startsWithLowercase) &&
-    !lines.slice(-1).some((line) => endsWithTerminator(line, rules))
+    !lines.some(hasLowercaseStart) &&
+    !lines.slice(-1).some((line) => hasFinalTerminator(line, rules))
   );
 }
 
@@ -74,7 +74,7 @@ function classifyBlock(lines: PageLine[], rules: LanguageRules): Block {
   const maxLength = lines.reduce((length, line) => Math.max(length, line.text.length), 0);
   const itemCount = countItems(lines, maxLength, rules);
   const hasSentence = lines.some(
-    (line) => endsWithTerminator(line, rules) || INNER_TERMINATOR.test(line.text),
+    (line) => hasFinalTerminator(line, rules) || INNER_TERMINATOR.test(line.text),
   );
   const hasItems = itemCount >= 2 && itemCount * 3 >= lines.length;
   return { lines, maxLength, isList: !hasSentence || hasItems || isSign(lines, rules) };
@@ -83,12 +83,12 @@ function classifyBlock(lines: PageLine[], rules: LanguageRules): Block {
 /** Whether `next`, which starts in lowercase, is an item of a list that is all in lowercase. */
 function isLowercaseItem(firstLine: PageLine, previous: PageLine, next: LineInBlock): boolean {
   if (!next.block.isList) return false;
-  if (endsWithPrice(previous) && endsWithPrice(next.line)) return true;
-  return startsWithLowercase(firstLine) && previous.elements.length <= MAX_ITEM_WORD_COUNT;
+  if (hasFinalPrice(previous) && hasFinalPrice(next.line)) return true;
+  return hasLowercaseStart(firstLine) && previous.elements.length <= MAX_ITEM_WORD_COUNT;
 }
 
 /** Whether `next` belongs to the paragraph that runs from `firstLine` to `line`. */
-function continuesParagraph(
+function isContinuation(
   firstLine: PageLine,
   { line, block }: LineInBlock,
   next: LineInBlock,
@@ -96,17 +96,17 @@ function continuesParagraph(
 ): boolean {
   const isSameBlock = block === next.block;
   const isFull = !isShort(line, next.line, block.maxLength);
-  if (startsWithMarker(next.line)) {
-    if (BULLET.test(next.line.firstWord) || startsWithMarker(firstLine)) return false;
-    return endsMidPhrase(line, rules) || (isSameBlock && isFull && !block.isList);
+  if (hasListMarker(next.line)) {
+    if (BULLET.test(next.line.firstWord) || hasListMarker(firstLine)) return false;
+    return isUnfinished(line, rules) || (isSameBlock && isFull && !block.isList);
   }
-  if (endsMidPhrase(line, rules)) return true;
+  if (isUnfinished(line, rules)) return true;
   if (!isSameBlock) {
     const isRunningHead = block.lines.length === 1 && line.text === line.text.toUpperCase();
-    if (isRunningHead || endsWithTerminator(line, rules)) return false;
+    if (isRunningHead || hasFinalTerminator(line, rules)) return false;
   }
-  if (startsWithLowercase(next.line)) return !isLowercaseItem(firstLine, line, next);
-  if (isSameBlock) return isFull && (!block.isList || startsWithMarker(firstLine));
+  if (hasLowercaseStart(next.line)) return !isLowercaseItem(firstLine, line, next);
+  if (isSameBlock) return isFull && (!block.isList || hasListMarker(firstLine));
   return isFull && block.lines.length > 1 && !block.isList && !next.block.isList;
 }
 
@@ -118,11 +118,7 @@ export function groupParagraphs(blocks: PageLine[][], rules: LanguageRules): Pag
   for (const block of blocks.map((lines) => classifyBlock(lines, rules))) {
     for (const line of block.lines) {
       const [firstLine] = paragraph;
-      if (
-        !firstLine ||
-        !previous ||
-        !continuesParagraph(firstLine, previous, { line, block }, rules)
-      ) {
+      if (!firstLine || !previous || !isContinuation(firstLine, previous, { line, block }, rules)) {
         paragraph = [];
         paragraphs.push(paragraph);
       }

@@ -32,18 +32,18 @@ function createPageLine(recognizedElements: RecognizedElement[]): PageLine {
 
 function getBounds(lines: PageLine[]): Bounds {
   const bounds = { left: Infinity, right: 0, top: Infinity, bottom: 0, lineHeight: 0 };
-  const includeBox = ({ x, y, w, h }: Box) => {
+  const addBox = ({ x, y, w, h }: Box) => {
     bounds.left = Math.min(bounds.left, x);
     bounds.right = Math.max(bounds.right, x + w);
     bounds.top = Math.min(bounds.top, y);
     bounds.bottom = Math.max(bounds.bottom, y + h);
     bounds.lineHeight = Math.max(bounds.lineHeight, h);
   };
-  lines.forEach(({ elements }) => elements.forEach(({ box }) => includeBox(box)));
+  lines.forEach(({ elements }) => elements.forEach(({ box }) => addBox(box)));
   return bounds;
 }
 
-function overlapsHorizontally(first: Bounds, second: Bounds): boolean {
+function hasHorizontalOverlap(first: Bounds, second: Bounds): boolean {
   return first.left < second.right && second.left < first.right;
 }
 
@@ -62,7 +62,7 @@ function sortByColumn(blocks: PageLine[][]): PageLine[][] {
     sortedBlocks.push(lines);
     const belowIndex = pendingBlocks
       .slice(0, COLUMN_LOOKAHEAD)
-      .findIndex((candidate) => overlapsHorizontally(bounds, candidate.bounds));
+      .findIndex((candidate) => hasHorizontalOverlap(bounds, candidate.bounds));
     const below = pendingBlocks[belowIndex];
     const nextIndex = below && isNextInColumn(bounds, below.bounds) ? belowIndex : 0;
     block = pendingBlocks.splice(nextIndex, 1)[0];

@@ -7,7 +7,7 @@ import { tokenizeText } from './tokenizeText';
 import type { Box, Language, PageToken, ParsedPage, RecognizedBlock } from './types';
 
 /** Return the part of the element's box that the text range covers, assuming equal-width characters. */
-function sliceBox(range: ElementRange, startIndex: number, endIndex: number): Box {
+function cropBox(range: ElementRange, startIndex: number, endIndex: number): Box {
   const { box } = range;
   const length = range.endIndex - range.startIndex;
   const firstOffset = Math.max(startIndex - range.startIndex, 0);
@@ -18,7 +18,7 @@ function sliceBox(range: ElementRange, startIndex: number, endIndex: number): Bo
   return { x, y: box.y, w: (lastOffset - firstOffset) * characterWidth, h: box.h };
 }
 
-/** Return a function from a text range to its boxes. Call it with ascending ranges. */
+/** Return a lookup of the boxes of a text range. Call it with ascending ranges. */
 function createBoxFinder(ranges: ElementRange[]): (startIndex: number, endIndex: number) => Box[] {
   let firstIndex = 0;
   return (startIndex, endIndex) => {
@@ -27,7 +27,7 @@ function createBoxFinder(ranges: ElementRange[]): (startIndex: number, endIndex:
     for (let rangeIndex = firstIndex; ; rangeIndex++) {
       const range = ranges[rangeIndex];
       if (!range || range.startIndex >= endIndex) return boxes;
-      boxes.push(sliceBox(range, startIndex, endIndex));
+      boxes.push(cropBox(range, startIndex, endIndex));
     }
   };
 }

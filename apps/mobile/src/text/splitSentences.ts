@@ -32,7 +32,7 @@ function getLastWord(text: string): string {
   return text.split(WORD_BOUNDARY).pop() ?? '';
 }
 
-function includesAbbreviation(abbreviations: Set<string>, word: string): boolean {
+function hasAbbreviation(abbreviations: Set<string>, word: string): boolean {
   const isAcronym = word === word.toUpperCase();
   return abbreviations.has(word) || (!isAcronym && abbreviations.has(word.toLowerCase()));
 }
@@ -54,8 +54,8 @@ function isAmbiguous(word: string, rules: LanguageRules): boolean {
 /** Whether `word`, without its period, is listed as an abbreviation that can continue a sentence. */
 export function isAbbreviation(word: string, rules: LanguageRules): boolean {
   return (
-    includesAbbreviation(rules.leadingAbbreviations, word) ||
-    includesAbbreviation(rules.ambiguousAbbreviations, word) ||
+    hasAbbreviation(rules.leadingAbbreviations, word) ||
+    hasAbbreviation(rules.ambiguousAbbreviations, word) ||
     STREET_SUFFIX.test(word)
   );
 }
@@ -68,11 +68,11 @@ function isFinalPeriod(
   if (ENUMERATOR.test(before)) return false;
   const word = getLastWord(before);
   if (UNIT_OR_ERA.test(before)) return true;
-  if (includesAbbreviation(rules.numberAbbreviations, word)) return !/\d/.test(nextWord);
-  if (includesAbbreviation(rules.leadingAbbreviations, word)) return false;
+  if (hasAbbreviation(rules.numberAbbreviations, word)) return !/\d/.test(nextWord);
+  if (hasAbbreviation(rules.leadingAbbreviations, word)) return false;
   // In `J. A. Smith` and `I. M. Pei` the next word is another initial, not the article or pronoun.
   const isInitialNext = /^\p{Lu}\./u.test(after);
-  if (includesAbbreviation(rules.trailingAbbreviations, word)) return !isInitialNext;
+  if (hasAbbreviation(rules.trailingAbbreviations, word)) return !isInitialNext;
   if (!isAmbiguous(word, rules)) return true;
   return !isInitialNext && rules.sentenceStarters.has(nextWord.toLowerCase());
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { fitContainer, ResumableZoom, useTransformationState } from 'react-native-zoom-toolkit';
+import { ResumableZoom, useTransformationState } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '../../../ports';
 import type { PageToken } from '../../../text/types';
@@ -12,10 +12,19 @@ import { findNearestToken, type Point, type Size } from '../hitTesting';
 import type { PageViewProps } from './pageViewProps';
 import { WordBoxes } from './WordBoxes';
 
+const MIN_PHOTO_WIDTH = 260;
 const MAX_SCALE = 8;
 const MAX_TAP_MOVEMENT = 10;
 /** Shorter than ResumableZoom's own long press, which would otherwise cancel this one. */
 const LONG_PRESS_DURATION_MS = 400;
+
+/** Fit the photo into the viewport, but no narrower than is readable: a taller photo is panned. */
+function fitPhoto(photo: Photo, viewport: Size): Size {
+  const aspectRatio = photo.width / photo.height;
+  const fittedWidth = (viewport.height - spacing.md) * aspectRatio;
+  const width = Math.min(Math.max(fittedWidth, MIN_PHOTO_WIDTH), viewport.width);
+  return { width, height: width / aspectRatio };
+}
 
 export function PagePhoto({
   photo,
@@ -28,10 +37,7 @@ export function PagePhoto({
   const { t } = useTranslation('scan');
   const { state: zoom, onUpdate } = useTransformationState('common');
   const [viewportSize, setViewportSize] = useState<Size>({ width: 0, height: 0 });
-  const photoSize = fitContainer(photo.width / photo.height, {
-    width: viewportSize.width,
-    height: Math.max(viewportSize.height - spacing.md, 0),
-  });
+  const photoSize = fitPhoto(photo, viewportSize);
 
   function selectToken(point: Point, onToken: (token: PageToken) => void): void {
     const token = findNearestToken(page.tokens, point, {

@@ -15,12 +15,13 @@ type Props = {
 };
 
 /** The content scrolls beyond this fraction of the window's height, to leave room for the page. */
-const MAX_HEIGHT_RATIO = 0.34;
+const MAX_HEIGHT_RATIO = 0.39;
+const MAX_HEIGHT = 290;
 
 /** The surface below the page, which extends behind the tab bar. */
 export function Panel({ title, subtitle, trailing, hasLookupCount, children }: Props) {
   const { colors } = useAppTheme();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const maxHeight = Math.min(useWindowDimensions().height * MAX_HEIGHT_RATIO, MAX_HEIGHT);
   const paddingBottom = useTabBarInset() - spacing.sm;
   useAnnouncement(title);
 

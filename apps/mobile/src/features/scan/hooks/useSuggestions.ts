@@ -6,7 +6,7 @@ import { useActiveProfile } from '../../../stores/activeProfile';
 import { useWordIndex } from '../../../stores/savedWords';
 import { truncateAtSentence } from '../../../text/truncation';
 import type { Language, PageToken, ParsedPage } from '../../../text/types';
-import { locateTerm } from '../locateTerm';
+import { findTerm } from '../findTerm';
 
 export type SuggestedWord = { token: PageToken; gloss: string };
 
@@ -32,7 +32,7 @@ export function useSuggestions(page: ParsedPage, language: Language): Suggestion
   const query = useSuggestionsQuery({ requestId, profileId: profile.id, text, lang: language });
 
   const words = query.data?.flatMap(({ term, gloss }) => {
-    const token = locateTerm(page, term);
+    const token = findTerm(page, term);
     return token && wordIndex.findByTerm(language, term).length === 0 ? [{ token, gloss }] : [];
   });
   return {

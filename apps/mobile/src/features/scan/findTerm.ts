@@ -1,7 +1,7 @@
 import type { PageToken, ParsedPage } from '../../text/types';
 
 /** Return the first occurrence of `term` as a token. A phrase gets the boxes of all its words. */
-export function locateTerm({ tokens, sentences }: ParsedPage, term: string): PageToken | undefined {
+export function findTerm({ tokens, sentences }: ParsedPage, term: string): PageToken | undefined {
   const token = tokens.find(({ text }) => text === term);
   if (token) return token;
 
