@@ -1,4 +1,4 @@
-/* The preview's own interface. No rule here may match an element of the app. */
+/* The preview's own interface. Only the last rule matches an element of the app. */
 .preview {
   color-scheme: light dark;
   --stage: light-dark(#dde5ef, #080d19);
@@ -172,4 +172,9 @@
 }
 .viewfinder.torch {
   filter: brightness(1.25);
+}
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
 }

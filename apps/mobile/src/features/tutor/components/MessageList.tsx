@@ -20,7 +20,7 @@ function Introduction() {
   const { t } = useTranslation('tutor');
   return (
     <View style={styles.introduction}>
-      <Illustration name="chat" size={48} />
+      <Illustration name="chat" size={72} />
       <Text variant="secondary" color="textSecondary" align="center">
         {t('introduction')}
       </Text>

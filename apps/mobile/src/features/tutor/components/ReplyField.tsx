@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, TextField } from '../../../components';
+import { FieldError, IconButton, TextField } from '../../../components';
 import type { Language } from '../../../text/types';
 import { sizes, spacing } from '../../../theme';
 
@@ -25,31 +25,35 @@ export function ReplyField({ language, value, isDisabled, canSend, onChange, onS
   const label = t(`reply.label.${language}`);
 
   return (
-    <View style={styles.row}>
-      <TextField
-        isLabelHidden
-        label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChange}
-        error={isTooLong ? t('reply.tooLong', { length, maxLength: MAX_REPLY_LENGTH }) : undefined}
-        readOnly={isDisabled}
-        aria-disabled={isDisabled}
-        multiline
-        autoCorrect={false}
-        spellCheck={false}
-        style={[styles.field, isDisabled && styles.disabled]}
-        boxStyle={styles.box}
-      />
-      <IconButton
-        icon="arrow-up"
-        label={t('reply.send')}
-        variant="filled"
-        size={sizes.button}
-        isDisabled={isDisabled || !canSend || length === 0 || isTooLong}
-        onPress={() => onSend(text)}
-      />
-    </View>
+    <>
+      {isTooLong && (
+        <FieldError message={t('reply.tooLong', { length, maxLength: MAX_REPLY_LENGTH })} />
+      )}
+      <View style={styles.row}>
+        <TextField
+          isLabelHidden
+          label={label}
+          placeholder={label}
+          value={value}
+          onChangeText={onChange}
+          readOnly={isDisabled}
+          aria-disabled={isDisabled}
+          multiline
+          autoCorrect={false}
+          spellCheck={false}
+          style={[styles.field, isDisabled && styles.disabled]}
+          boxStyle={styles.box}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={t('reply.send')}
+          variant="filled"
+          size={sizes.button}
+          isDisabled={isDisabled || !canSend || length === 0 || isTooLong}
+          onPress={() => onSend(text)}
+        />
+      </View>
+    </>
   );
 }
 
