@@ -1,7 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
+import { renderHook, waitFor } from '@testing-library/react-native';
 
+import { PortsProvider } from '../../ports';
 import { apiMock } from '../../testing/apiMock';
 import { ACCOUNT_ID, buildProfile, PROFILE_ID, PROFILE_SCOPE } from '../../testing/factories';
+import { createFakePorts } from '../../testing/fakePorts';
 import { renderScreen } from '../../testing/renderScreen';
 import { buildNewWord, buildSyncResponse, buildWordChange } from '../../testing/savedWordsStore';
 import { readWordRecords, storeSavedWords } from '../../testing/words';
@@ -55,21 +57,16 @@ test('keeps the words when the server answers 404', async () => {
 });
 
 test('useSyncAllProfiles counts the changes that could not be sent', async () => {
-  let syncAllProfiles;
-  function SignOut() {
-    syncAllProfiles = useSyncAllProfiles();
-    return null;
-  }
-  const { ports } = renderScreen(<SignOut />);
+  const ports = createFakePorts();
   await openSavedWordsStore(PROFILE_SCOPE, ports.files).saveWord(buildNewWord('raie'));
   await openSavedWordsStore(OTHER_SCOPE, ports.files).saveWord(buildNewWord('tasse'));
   mockSync(PROFILE_ID).reply(200, buildSyncResponse());
   mockSync(OTHER_SCOPE.profileId).networkError();
+  const { result } = renderHook(useSyncAllProfiles, {
+    wrapper: ({ children }) => <PortsProvider ports={ports}>{children}</PortsProvider>,
+  });
 
-  const count = await syncAllProfiles([
-    buildProfile(),
-    buildProfile({ id: OTHER_SCOPE.profileId }),
-  ]);
+  const count = await result.current([buildProfile(), buildProfile({ id: OTHER_SCOPE.profileId })]);
 
   expect(count).toBe(1);
 });
