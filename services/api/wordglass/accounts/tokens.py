@@ -6,7 +6,9 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
+from django.core.cache import cache
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken
@@ -64,13 +66,23 @@ def refresh_session_tokens(*, refresh_token: str) -> SessionTokens:
         token = parse_refresh_token(refresh_token)
     except TokenError:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED) from None
-    account = Account.objects.filter(pk=token["sub"]).first()
-    if account is None:
-        # This code makes the app erase its local copy of the account's data.
-        raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    if not account.is_active:
-        raise ApiError(ErrorCode.NOT_AUTHENTICATED)
+    if not Account.objects.filter(pk=token["sub"], is_active=True).exists():
+        is_deleted = cache.get(build_deletion_key(token["sub"]))
+        raise ApiError(ErrorCode.ACCOUNT_DELETED if is_deleted else ErrorCode.NOT_AUTHENTICATED)
     return SessionTokens(access_token=str(token.access_token), refresh_token=refresh_token)
+
+
+def record_account_deletion(*, account_id: UUID) -> None:
+    """Make the account's refresh tokens answer `account_deleted`, on which the app erases its data.
+
+    A missing row is no such proof: the database may have been restored or misconfigured.
+    """
+    timeout = RefreshToken.lifetime.total_seconds()
+    cache.set(build_deletion_key(str(account_id)), True, timeout=timeout)
+
+
+def build_deletion_key(account_id: str) -> str:
+    return f"deleted-account:{hash_code(account_id)}"
 
 
 def revoke_refresh_token(*, refresh_token: str) -> None:
