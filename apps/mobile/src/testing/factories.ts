@@ -77,3 +77,18 @@ export function buildSyncedWord(overrides: Partial<SyncedWord> = {}): SyncedWord
     ...overrides,
   };
 }
+
+export function buildChildProfile(overrides: Partial<Profile> = {}): Profile {
+  const id = '5e2f8a14-6c3d-4b7a-9f10-2d8e4c6b1a03';
+  return buildProfile({ id, name: 'Deniz', ageBand: 'child6_9', level: 'A1', ...overrides });
+}
+
+export function buildProAccount(overrides: Partial<Account> = {}): Account {
+  const { proLimits, proProfileLimit } = buildAccount();
+  return buildAccount({
+    plan: 'pro',
+    limits: proLimits,
+    profileLimit: proProfileLimit,
+    ...overrides,
+  });
+}

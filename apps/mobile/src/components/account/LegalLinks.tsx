@@ -39,8 +39,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
   },
-  link: { justifyContent: 'center' },
+  link: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -9,11 +9,11 @@ const MAX_SCALE = 1.1;
 
 // The words are part of the picture: they are the same in every interface language.
 const CARDS = [
-  { word: 'la tasse', illustration: 'cup', left: 6, top: 26, width: 124, rotate: '-8deg' },
-  { word: 'en cykel', illustration: 'bicycle', left: 222, top: 6, width: 124, rotate: '7deg' },
+  { word: 'la tasse', illustration: 'cup', left: 6, top: 14, width: 124, rotate: '-8deg' },
+  { word: 'en cykel', illustration: 'bicycle', left: 222, top: 4, width: 124, rotate: '7deg' },
   { word: 'anahtar', illustration: 'key', left: 2, top: 242, width: 110, rotate: '5deg' },
-  { word: 'el limón', illustration: 'lemon', left: 234, top: 230, width: 114, rotate: '-6deg' },
-  { word: 'das Buch', illustration: 'openBook', left: 108, top: 132, width: 132, rotate: '-1deg' },
+  { word: 'el limón', illustration: 'lemon', left: 234, top: 236, width: 114, rotate: '-6deg' },
+  { word: 'das Buch', illustration: 'openBook', left: 112, top: 142, width: 132, rotate: '-1deg' },
 ] as const;
 
 /** Decorative word cards, scaled to the space that the rest of the screen leaves. */

@@ -70,7 +70,7 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
-  introduction: { flexGrow: 1, gap: spacing.sm },
+  introduction: { flexGrow: 1, gap: spacing.sm, marginTop: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   actions: { gap: spacing.xs },
 });

@@ -22,6 +22,7 @@ type Props = {
 };
 
 const SHORT_WINDOW_HEIGHT = 800;
+const INDICATOR_HEIGHT = 24;
 
 /** A whole screen that takes a PIN. */
 export function PinForm({
@@ -74,7 +75,7 @@ export function PinForm({
         </Text>
       </View>
       {blockedMessage ? (
-        <Text role="timer" weight="semibold" align="center">
+        <Text role="timer" weight="semibold" align="center" style={styles.countdown}>
           {blockedMessage}
         </Text>
       ) : (
@@ -111,12 +112,13 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.md },
   message: { minHeight: 48 },
+  countdown: { minHeight: INDICATOR_HEIGHT },
   indicator: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    height: 24,
+    height: INDICATOR_HEIGHT,
   },
   dot: { width: 16, height: 16, borderRadius: radius.pill },
 });

@@ -38,10 +38,10 @@ export function ProCard({ account, children }: { account: Account; children: Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  benefits: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginBottom: spacing.sm },
+  benefits: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginBottom: spacing.xs },
   benefit: { flexGrow: 1, flexBasis: 150, paddingRight: spacing.xs },
   benefitLabel: { flexShrink: 1 },
 });

@@ -9,7 +9,12 @@ import {
 } from '../../../api/profiles';
 import type { Profile, ProfileRequest } from '../../../api/types';
 import { usePorts } from '../../../ports';
-import { isAdult, openProfile, useOptionalActiveProfile } from '../../../stores/activeProfile';
+import {
+  isAdult,
+  openProfile,
+  setActiveProfileId,
+  useOptionalActiveProfile,
+} from '../../../stores/activeProfile';
 import { eraseLocalData } from '../../../stores/localData';
 import { useParentPinStore } from '../../../stores/parentPin';
 import { openPrompt } from '../../../stores/prompts';
@@ -56,10 +61,12 @@ export function useSaveProfile(options: {
 export function useDeleteProfile(): UseMutationResult<void, Error, string> {
   const { files } = usePorts();
   const accountId = useAccountId();
+  const activeProfileId = useOptionalActiveProfile()?.id;
   return useMutation({
     mutationFn: async (profileId) => {
       await deleteProfile(profileId);
       await eraseLocalData(files, { accountId, profileId });
+      if (profileId === activeProfileId) await setActiveProfileId(accountId, null);
     },
   });
 }

@@ -61,14 +61,18 @@ export function ProfileFormScreen() {
           title={t(profileId ? 'form.editTitle' : 'form.createTitle')}
           backButton={isFirstProfile ? 'none' : 'back'}
           trailing={
-            profile && (
-              <IconButton
-                icon="trash-outline"
-                label={t('delete.action')}
-                variant="outlined"
-                color="error"
-                onPress={() => setProfileToDelete(profile)}
-              />
+            isFirstProfile ? (
+              <SignOutButton isIconOnly />
+            ) : (
+              profile && (
+                <IconButton
+                  icon="trash-outline"
+                  label={t('delete.action')}
+                  variant="outlined"
+                  color="error"
+                  onPress={() => setProfileToDelete(profile)}
+                />
+              )
             )
           }
         />
@@ -96,7 +100,6 @@ export function ProfileFormScreen() {
         />
       )}
       <ProfileFields control={control} profileId={profileId} isDisabled={isReadOnly} />
-      {isFirstProfile && <SignOutButton />}
       <DiscardGuard
         isActive={formState.isDirty && !isFinished && !isFirstProfile}
         title={t('discard.title')}

@@ -82,7 +82,7 @@ export function ProfilePickerScreen() {
             <ProfileTile
               key={profile.id}
               profile={profile}
-              isActive={profile.id === activeProfileId}
+              isActive={profile.id === activeProfileId && !isEditing}
               isEditing={isEditing}
               onPress={() => selectProfile(profile).catch(showErrorSnackbar)}
             />

@@ -1,0 +1,44 @@
+import { expect, test } from '../support';
+import { getButton, getHeading, getProfileTile, openPlans } from '../support/accountScreens';
+
+test('upgrading makes a read-only profile writable', async ({ app, page }) => {
+  await app.open({ profiles: [{}, { name: 'Jonas' }], activeProfileIndex: null });
+  await expect(getProfileTile(page, 'Jonas')).toContainText('Read-only');
+
+  await getButton(page, 'See plans').click();
+  await getButton(page, /^Upgrade/).click();
+  await expect(getHeading(page, 'Pro plan')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getProfileTile(page, 'Jonas')).not.toContainText('Read-only');
+});
+
+test('a purchase that the server did not receive is sent at the next launch', async ({
+  app,
+  page,
+  network,
+  t,
+}) => {
+  const { api } = await app.open();
+  const stopFailing = await network.failRequests('/purchases', 503, {
+    code: 'service_unavailable',
+  });
+  await openPlans(page, t);
+  await getButton(page, /^Upgrade/).click();
+  await expect(page.getByText('Your purchase is safe')).toBeVisible();
+
+  await stopFailing();
+  await app.restart();
+
+  await expect.poll(() => api.getAccount()).toMatchObject({ plan: 'pro' });
+});
+
+test('restoring a forged purchase changes nothing', async ({ app, page, t }) => {
+  const { api } = await app.open({ controls: { purchaseToken: 'forged' } });
+  await openPlans(page, t);
+
+  await getButton(page, 'Restore purchases').click();
+
+  await expect(page.getByText(t('plans:status.invalid.title'))).toBeVisible();
+  expect(await api.getAccount()).toMatchObject({ plan: 'free' });
+});
