@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useParentPinStore } from '../../../stores/parentPin';
 import { authMock } from '../../../testing/apiMock';
@@ -51,7 +51,7 @@ test('counts down the tries after a wrong PIN', async () => {
 
 test('disables the keys after the fifth wrong PIN', async () => {
   const { enterPin } = await openPinSetup(PARENT_PIN);
-  useParentPinStore.setState({ failedAttemptCount: 4 });
+  act(() => useParentPinStore.setState({ failedAttemptCount: 4 }));
 
   await enterPin('0000');
 

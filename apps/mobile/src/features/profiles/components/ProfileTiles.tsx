@@ -77,8 +77,10 @@ export function AddProfileTile({ isAtCap, onPress }: { isAtCap: boolean; onPress
   const { t } = useTranslation(['profiles', 'common']);
   const { colors } = useAppTheme();
   const color = isAtCap ? 'textSecondary' : 'primary';
+  const capLabel = [t('picker.add'), t('picker.atCap'), t('common:actions.seePlans')].join(', ');
   return (
     <Touchable
+      aria-label={isAtCap ? capLabel : undefined}
       onPress={onPress}
       style={[styles.tile, styles.addTile, { borderColor: colors.outline }]}
     >
