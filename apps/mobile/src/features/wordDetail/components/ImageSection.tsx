@@ -1,12 +1,13 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '../../../api/ApiError';
 import { Banner, ErrorBanner, Illustration, Spinner, Text } from '../../../components';
 import { useIsOnline } from '../../../stores/network';
-import type { SavedWord } from '../../../stores/savedWords';
+import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
 import { radius, spacing, useAppTheme } from '../../../theme';
-import { useImageRequestStates } from '../images/imageRequests';
+import { dismissImageFailure, useImageRequestStates } from '../images/imageRequests';
 import { GeneratedImage } from './GeneratedImage';
 
 function ImageFailure({ error }: { error: unknown }) {
@@ -40,6 +41,8 @@ function ImageProgress({ isStalled }: { isStalled: boolean }) {
 export function ImageSection({ card }: { card: SavedWord }) {
   const state = useImageRequestStates((states) => states[card.id]);
   const isOnline = useIsOnline();
+  const store = useSavedWordsStore();
+  useEffect(() => () => dismissImageFailure(store, card.id), [card.id, store]);
 
   if (card.imageId && card.imagePath) return <GeneratedImage card={card} imageId={card.imageId} />;
   if (state?.status === 'failed') return <ImageFailure error={state.error} />;

@@ -19,6 +19,13 @@ export function setImageRequestState(wordId: string, state: ImageRequestState | 
   useImageRequestStates.setState({ [wordId]: state });
 }
 
+/** Drop a failure that has been shown, unless its request may still produce an image. */
+export function dismissImageFailure(store: SavedWordsStore, wordId: string): void {
+  const hasFailed = useImageRequestStates.getState()[wordId]?.status === 'failed';
+  const hasImageId = Boolean(store.state.getState().index.getWord(wordId)?.imageId);
+  if (hasFailed && !hasImageId) setImageRequestState(wordId, undefined);
+}
+
 async function sendImageRequest(store: SavedWordsStore, profileId: string, word: SavedWord) {
   if (!onlineManager.isOnline()) throw new ApiError('offline');
   // The id is stored first, so that the image is found even if the response is lost.

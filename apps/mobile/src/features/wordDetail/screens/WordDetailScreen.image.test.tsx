@@ -93,6 +93,18 @@ test('a spent quota is named and clears the image id', async () => {
   expect(await readImageId()).toBeNull();
 });
 
+test('does not repeat a failure when the word is reopened', async () => {
+  const { user } = await renderSavedWord({}, { isOnline: false });
+  await pressGenerate(user);
+  await screen.findByText("You're offline");
+  screen.unmount();
+
+  await renderSavedWord();
+
+  await screen.findByRole('button', { name: 'Generate image' });
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
 test('says that generating needs a connection', async () => {
   const { user } = await renderSavedWord({}, { isOnline: false });
 
