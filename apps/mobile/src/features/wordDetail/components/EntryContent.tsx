@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useTranslateToggle } from '../hooks/useTranslateToggle';
 import type { Substitution } from '../hooks/useWordDetail';
 import { ContextCard } from './ContextCard';
 import { DeleteWordButton } from './DeleteWordButton';
+import { SecondaryActions } from './EntryActions';
 import { EntryHeader } from './EntryHeader';
 import { ExampleList } from './ExampleList';
 import { ImageSection } from './ImageSection';
@@ -23,8 +24,8 @@ type Props = {
   word: DisplayedWord;
   selection?: WordSelection;
   substitution?: Substitution;
-  /** Follows the examples. */
-  children?: ReactNode;
+  /** Moves the secondary buttons here from the footer, with the image beside its button. */
+  isCompact: boolean;
 };
 
 const SCENE_CROP_SIZE = 148;
@@ -40,7 +41,7 @@ function SceneCrop({ word }: { word: DisplayedWord }) {
   );
 }
 
-export function EntryContent({ word, selection, substitution, children }: Props) {
+export function EntryContent({ word, selection, substitution, isCompact }: Props) {
   const { t } = useTranslation('wordDetail');
   const { entry, context } = word;
   const { term, correctedTerm, contextTranslation, explainLang } = entry;
@@ -53,6 +54,7 @@ export function EntryContent({ word, selection, substitution, children }: Props)
   useAnnouncement(entry.explanation);
 
   const ownCard = isOtherMeaning ? undefined : card;
+  const imageSection = ownCard && <ImageSection card={ownCard} />;
   return (
     <>
       <EntryHeader word={word} />
@@ -66,7 +68,7 @@ export function EntryContent({ word, selection, substitution, children }: Props)
           message={t('corrected.message', { term, correctedTerm })}
         />
       )}
-      {ownCard && <ImageSection card={ownCard} />}
+      {!isCompact && imageSection}
       {!ownCard?.imageId && <SceneCrop word={word} />}
       <TranslationRow entry={entry} isOn={isTranslated} onChange={setIsTranslated} />
       <SpokenRow text={entry.explanation} language={explainLang}>
@@ -89,7 +91,8 @@ export function EntryContent({ word, selection, substitution, children }: Props)
         />
       )}
       <ExampleList entry={entry} isTranslated={isTranslated} />
-      {children}
+      {isCompact && imageSection}
+      {isCompact && <SecondaryActions word={word} substitution={substitution} />}
       {ownCard && <DeleteWordButton card={ownCard} />}
     </>
   );

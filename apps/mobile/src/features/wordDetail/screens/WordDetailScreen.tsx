@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../api/ApiError';
 import { ErrorState, Sheet } from '../../../components';
 import { useRouteParams, type RootStackParamList } from '../../../routes';
-import { EntryFooter, SecondaryActions } from '../components/EntryActions';
+import { EntryFooter } from '../components/EntryActions';
 import { EntryContent } from '../components/EntryContent';
 import { FailureActions, FailureContent } from '../components/FailureContent';
 import { LoadingContent, SlowActions } from '../components/LoadingContent';
@@ -21,7 +21,7 @@ function renderContent(state: WordDetailState, { isSlow, isCompact }: Layout): R
     case 'failed':
       return <FailureContent {...state} isCompact={isCompact} />;
     case 'ready':
-      return <EntryContent {...state}>{isCompact && <SecondaryActions {...state} />}</EntryContent>;
+      return <EntryContent {...state} isCompact={isCompact} />;
     case 'deleted':
       return <ErrorState error={new ApiError('not_found')} isCompact />;
   }
