@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
+import { TappableText } from '../../../components';
 import type { Language, PageToken, ParsedPage } from '../../../text/types';
 import { radius, spacing, useAppTheme } from '../../../theme';
 import type { PageViewProps } from './pageViewProps';
@@ -16,35 +16,26 @@ function groupTokensBySentence({ sentences, tokens }: ParsedPage): Sentence[] {
   return groups;
 }
 
-function getEndIndex(token: PageToken | undefined): number {
-  return token ? token.startIndex + token.text.length : 0;
-}
-
-/** One native text view. Its words are link spans, which screen readers list and activate. */
 function SentenceText({ sentence: { text, tokens }, ...props }: Props & { sentence: Sentence }) {
   const { colors } = useAppTheme();
   const savedStyle = [styles.saved, { backgroundColor: colors.warningContainer }];
   const selectedStyle = { backgroundColor: colors.primaryContainer, color: colors.primary };
   return (
-    <Text variant="explanation" language={props.language} style={styles.sentence}>
-      {tokens.map((token, index) => (
-        <Fragment key={token.startIndex}>
-          {text.slice(getEndIndex(tokens[index - 1]), token.startIndex)}
-          <Text
-            role="link"
-            onPress={() => props.onTokenPress(token)}
-            onLongPress={() => props.onTokenLongPress(token)}
-            style={[
-              token === props.selectedToken && selectedStyle,
-              props.savedTokens.has(token) && savedStyle,
-            ]}
-          >
-            {token.text}
-          </Text>
-        </Fragment>
-      ))}
-      {text.slice(getEndIndex(tokens[tokens.length - 1]))}
-    </Text>
+    <TappableText
+      text={text}
+      tokens={tokens}
+      getTokenProps={(token) => ({
+        onPress: () => props.onTokenPress(token),
+        onLongPress: () => props.onTokenLongPress(token),
+        style: [
+          token === props.selectedToken && selectedStyle,
+          props.savedTokens.has(token) && savedStyle,
+        ],
+      })}
+      variant="explanation"
+      language={props.language}
+      style={styles.sentence}
+    />
   );
 }
 
