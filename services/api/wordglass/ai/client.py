@@ -24,7 +24,7 @@ async def connect_provider(
     """Yield a client, cancel the block after `timeout_seconds`, and raise failures as ApiError.
 
     A client is bound to its event loop, and a Celery task runs a new loop, so each call has its
-    own client. The SDK's timeout applies per read and would not stop a slow stream.
+    own client. The SDK's timeout is off: it applies per read and would not stop a slow stream.
     """
     try:
         async with (
@@ -33,7 +33,9 @@ async def connect_provider(
                 base_url=base_url,
                 api_key=api_key,
                 max_retries=0,
-                http_client=openai.DefaultAsyncHttpxClient(verify=SSL_CONTEXT),
+                timeout=None,
+                # aiohttp reads a stream with less CPU time than the default transport.
+                http_client=openai.DefaultAioHttpClient(verify=SSL_CONTEXT),
             ) as client,
         ):
             yield client
