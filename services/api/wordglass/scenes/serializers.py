@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from wordglass.common.choices import Language
@@ -28,14 +29,25 @@ class SceneUpdateSerializer(serializers.Serializer[Any]):
     )
 
 
+# Serializing stored JSON again, field by field, would take most of the scene list's time.
+@extend_schema_field(BoxSerializer)
+class StoredBoxField(serializers.JSONField):
+    pass
+
+
+@extend_schema_field(WordEntrySerializer)
+class StoredEntryField(serializers.JSONField):
+    pass
+
+
 class SceneObjectSerializer(serializers.Serializer[SceneObject]):
     id = serializers.UUIDField()
     label = serializers.CharField(  # type: ignore[assignment]  # The name shadows Field.label.
         help_text="The word with its article."
     )
     term = serializers.CharField()
-    box = BoxSerializer()
-    entry = WordEntrySerializer()
+    box = StoredBoxField()
+    entry = StoredEntryField()
 
 
 class ConversationSummarySerializer(serializers.Serializer[Any]):
