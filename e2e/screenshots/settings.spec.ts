@@ -31,7 +31,7 @@ test('AI consent', async ({ app, page, network, t, captureScreen }) => {
   await captureScreen('ai-privacy-withdrawn');
 
   await getButton(page, t('actions.done')).click();
-  await page.getByRole('tab', { name: t('tabs.lookup') }).click();
+  await page.getByRole('tab', { name: t('tabs.lookup'), exact: true }).click();
   await page.getByRole('textbox').fill('écluse');
   await page.getByRole('textbox').press('Enter');
   await expect(getButton(page, t('consent:decline'))).toBeVisible();

@@ -36,7 +36,11 @@ export function WordCollage() {
               style={[
                 styles.card,
                 position,
-                { backgroundColor: colors.surface, transform: [{ rotate }] },
+                {
+                  backgroundColor: colors.surface,
+                  borderColor: colors.outline,
+                  transform: [{ rotate }],
+                },
               ]}
             >
               <Illustration name={illustration} size={position.width * 0.68} hasCircle={false} />
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     paddingTop: 18,
     paddingBottom: 10,
     borderRadius: radius.sheet,
+    borderWidth: 1,
     ...shadows.raised,
   },
 });

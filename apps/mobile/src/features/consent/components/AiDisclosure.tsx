@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../../api/account';
-import { ErrorState, IconTile, Skeleton, StateView, Text } from '../../../components';
+import { ErrorState, IconTile, Illustration, Skeleton, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
 const DATA_ICONS = [
@@ -11,10 +11,14 @@ const DATA_ICONS = [
   ['profile', 'person-outline'],
 ] as const;
 
+/** Below this, the illustration would push the buttons out of view. */
+const SHORT_WINDOW_HEIGHT = 740;
+
 /** Says what is sent, and to which provider. */
 export function AiDisclosure() {
   const { t } = useTranslation('consent');
   const { data: account, error, refetch } = useAccount();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   if (!account) {
     return error ? (
       <ErrorState isCompact error={error} onRetry={refetch} />
@@ -24,12 +28,15 @@ export function AiDisclosure() {
   }
   return (
     <>
-      <StateView
-        isCompact
-        illustration="sparkles"
-        title={t('title')}
-        message={t('introduction', { provider: account.aiProviderName })}
-      />
+      <View style={styles.introduction}>
+        {!isShortWindow && <Illustration name="sparkles" size={104} />}
+        <Text role="heading" variant="heading" align="center">
+          {t('title')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('introduction', { provider: account.aiProviderName })}
+        </Text>
+      </View>
       {DATA_ICONS.map(([category, icon]) => (
         <View key={category} style={styles.row}>
           <IconTile icon={icon} />
@@ -46,6 +53,7 @@ export function AiDisclosure() {
 }
 
 const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.sm, marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 2 },
   labels: { flex: 1 },
 });

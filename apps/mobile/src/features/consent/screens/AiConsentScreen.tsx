@@ -19,24 +19,19 @@ export function AiConsentScreen() {
   const grantConsent = () => providerName && mutate(providerName, { onSuccess: confirmPrompt });
 
   return (
-    <Sheet
-      label={t('title')}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            label={t('allow')}
-            isDisabled={!providerName}
-            isLoading={isPending}
-            onPress={() =>
-              isPinVerified ? grantConsent() : runWithParentPin('aiConsent', grantConsent)
-            }
-          />
-          <Button label={t('decline')} variant="text" onPress={() => navigation.goBack()} />
-        </>
-      }
-    >
+    <Sheet label={t('title')}>
       <AiDisclosure />
+      {/* Not a pinned footer, which on a small phone would cover part of what is consented to. */}
+      <ErrorBanner error={error} />
+      <Button
+        label={t('allow')}
+        isDisabled={!providerName}
+        isLoading={isPending}
+        onPress={() =>
+          isPinVerified ? grantConsent() : runWithParentPin('aiConsent', grantConsent)
+        }
+      />
+      <Button label={t('decline')} variant="text" onPress={() => navigation.goBack()} />
     </Sheet>
   );
 }

@@ -16,31 +16,7 @@ export function AiPrivacyScreen() {
   const status = account?.hasAiConsent ? 'granted' : 'missing';
 
   return (
-    <Sheet
-      label={t('title')}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          {account && (
-            <Button
-              label={t(account.hasAiConsent ? 'withdraw' : 'allow')}
-              variant={account.hasAiConsent ? 'dangerTonal' : 'primary'}
-              isLoading={isPending}
-              onPress={() =>
-                runWithParentPin('aiConsent', () =>
-                  mutate(account.hasAiConsent ? null : account.aiProviderName),
-                )
-              }
-            />
-          )}
-          <Button
-            label={t('common:actions.done')}
-            variant="text"
-            onPress={() => navigation.goBack()}
-          />
-        </>
-      }
-    >
+    <Sheet label={t('title')}>
       <AiDisclosure />
       {account && (
         <Banner
@@ -51,6 +27,20 @@ export function AiPrivacyScreen() {
           message={t(`status.${status}.message`)}
         />
       )}
+      <ErrorBanner error={error} />
+      {account && (
+        <Button
+          label={t(account.hasAiConsent ? 'withdraw' : 'allow')}
+          variant={account.hasAiConsent ? 'dangerTonal' : 'primary'}
+          isLoading={isPending}
+          onPress={() =>
+            runWithParentPin('aiConsent', () =>
+              mutate(account.hasAiConsent ? null : account.aiProviderName),
+            )
+          }
+        />
+      )}
+      <Button label={t('common:actions.done')} variant="text" onPress={() => navigation.goBack()} />
     </Sheet>
   );
 }

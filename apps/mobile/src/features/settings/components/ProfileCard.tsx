@@ -10,6 +10,8 @@ export function ProfileCard() {
   const { t } = useTranslation(['settings', 'common']);
   const navigation = useNavigation();
   const { id, name, ageBand, readingLang, level } = useActiveProfile();
+  // No-break spaces keep the level on the line of its language.
+  const languageAndLevel = [t(`common:languages.${readingLang}`), level].join('\u00a0·\u00a0');
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
@@ -17,9 +19,7 @@ export function ProfileCard() {
         <View style={styles.labels}>
           <Text variant="section">{name}</Text>
           <Text variant="secondary" color="textSecondary">
-            {[t(`common:ageBands.${ageBand}`), t(`common:languages.${readingLang}`), level].join(
-              ' · ',
-            )}
+            {t(`common:ageBands.${ageBand}`)} · {languageAndLevel}
           </Text>
         </View>
       </View>
