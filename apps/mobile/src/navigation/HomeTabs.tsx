@@ -6,7 +6,7 @@ import { ScanScreen } from '../features/scan';
 import { SceneCaptureScreen, SceneList, usePhotoReconciliation } from '../features/scenes';
 import { SettingsScreen } from '../features/settings';
 import { useWordImageDownloads } from '../features/wordDetail';
-import { useConversationDownloads } from '../features/tutor';
+import { useConversationSync } from '../features/tutor';
 import type { TabParamList } from '../routes';
 import { isAdult, useActiveProfile } from '../stores/activeProfile';
 import { TabBar } from './TabBar';
@@ -21,7 +21,7 @@ export function HomeTabs() {
   const hasScenes = isAdult(useActiveProfile());
   useWordImageDownloads();
   usePhotoReconciliation();
-  useConversationDownloads();
+  useConversationSync();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,2 +1,2 @@
-export { useConversationDownloads } from './hooks/useConversationDownloads';
+export { useConversationSync } from './hooks/useConversationSync';
 export { TutorScreen } from './screens/TutorScreen';
