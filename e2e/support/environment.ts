@@ -20,7 +20,7 @@ export function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+      .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found on PATH. Set CHROMIUM_PATH.');
   return executablePath;
