@@ -22,10 +22,8 @@ import { ActiveProfileContext, isAdult, useActiveProfileId } from '../stores/act
 import { useWordSync } from '../stores/savedWords';
 import { useTimeZoneSync } from '../stores/timeZone';
 import { HomeTabs } from './HomeTabs';
-import { RootStack, SHEET_OPTIONS, Stack } from './RootStack';
-
-// iOS cannot present the share sheet or the browser while the PIN screen is still sliding away.
-const PIN_OPTIONS = { presentation: 'fullScreenModal', animation: 'none' } as const;
+import { LoadingScreen } from './LoadingScreen';
+import { RootStack, Stack } from './RootStack';
 
 function GuardedProfileForm() {
   return (
@@ -52,7 +50,9 @@ export function AccountNavigator() {
   useTimeZoneSync();
   useWordSync();
   useEventSocket();
-  if (activeProfileId === undefined || (activeProfileId && !profiles && !isFetched)) return null;
+  if (activeProfileId === undefined || (activeProfileId && !profiles && !isFetched)) {
+    return <LoadingScreen />;
+  }
 
   if (isPinSetupRequired) {
     return (
@@ -68,27 +68,18 @@ export function AccountNavigator() {
         <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
         <Stack.Screen name="ProfileForm" component={GuardedProfileForm} />
         <Stack.Screen name="Plans" component={PlansScreen} />
-        <Stack.Screen name="AiConsent" component={AiConsentScreen} options={SHEET_OPTIONS} />
-        <Stack.Screen name="AiPrivacy" component={AiPrivacyScreen} options={SHEET_OPTIONS} />
-        <Stack.Group screenOptions={PIN_OPTIONS}>
-          <Stack.Screen name="ParentPin" component={ParentPinScreen} />
-          <Stack.Screen name="ParentPinSetup" component={ParentPinSetupScreen} />
-        </Stack.Group>
+        <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+        <Stack.Screen name="AiPrivacy" component={AiPrivacyScreen} />
+        <Stack.Screen name="ParentPin" component={ParentPinScreen} />
+        <Stack.Screen name="ParentPinSetup" component={ParentPinSetupScreen} />
         {profile && (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="About" component={AboutScreen} />
-            {/* As a modal it has no back swipe on iOS to compete with the cards. */}
-            <Stack.Screen
-              name="Practice"
-              component={PracticeScreen}
-              options={{ presentation: 'fullScreenModal' }}
-            />
-            <Stack.Group screenOptions={SHEET_OPTIONS}>
-              <Stack.Screen name="WordDetail" component={WordDetailScreen} />
-              <Stack.Screen name="TermEditor" component={TermEditorScreen} />
-              <Stack.Screen name="Report" component={ReportScreen} />
-            </Stack.Group>
+            <Stack.Screen name="Practice" component={PracticeScreen} />
+            <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+            <Stack.Screen name="TermEditor" component={TermEditorScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
           </>
         )}
         {profile && isAdult(profile) && (

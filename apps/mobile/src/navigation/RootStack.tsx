@@ -7,11 +7,9 @@ import { OverlayHost } from '../components';
 import { navigationRef, type RootStackParamList } from '../routes';
 import { declineOpenPrompts } from '../stores/prompts';
 import { useNavigationTheme } from '../theme';
+import { getScreenOptions } from './screenOptions';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
-
-/** For routes that draw a Sheet, which animates itself over the screen below. */
-export const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
 
 type Props = { initialRouteName: keyof RootStackParamList; children: ReactNode };
 
@@ -26,7 +24,9 @@ export function RootStack({ initialRouteName, children }: Props) {
     >
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route, navigation }) =>
+          getScreenOptions(route, navigation.getState().routes)
+        }
         screenLayout={({ children: screen }) => <OverlayHost>{screen}</OverlayHost>}
       >
         {children}
