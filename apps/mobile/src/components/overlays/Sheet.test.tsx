@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { renderScreen } from '../../testing/renderScreen';
 import { Button } from '../buttons/Button';
@@ -26,4 +28,22 @@ test.each([true, false])('goes back on Close when canDragToClose is %s', async (
   await user.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(navigationActions).toEqual([{ name: 'GO_BACK' }]);
+});
+
+test('goes back once when the library reports its closing twice', () => {
+  const { navigationActions } = renderScreen(<Sheet label="Word">{null}</Sheet>);
+  const { onClose } = screen.UNSAFE_getByType(BottomSheet).props;
+
+  act(onClose);
+  act(onClose);
+
+  expect(navigationActions).toEqual([{ name: 'GO_BACK' }]);
+});
+
+test('dismisses the keyboard of the screen below', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  renderScreen(<Sheet label="Word">{null}</Sheet>);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

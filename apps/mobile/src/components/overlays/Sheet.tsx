@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +13,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { durations, sizes, spacing, useAppTheme } from '../../theme';
 import { useBottomInset, useTopInset } from '../layout/insets';
 import { SheetBackground, SheetHandle } from './SheetParts';
+import { useSheetRoute } from './useSheetRoute';
 
 type Props = {
   /** The accessible name. */
@@ -19,6 +24,8 @@ type Props = {
   height?: 'content' | 'tall';
   /** False turns off dragging to close, for a sheet that asks before it discards typed text. */
   canDragToClose?: boolean;
+  /** Keeps the end of the content in view as the keyboard opens, for a focused last field. */
+  isPinnedToEnd?: boolean;
   children: ReactNode;
 };
 
@@ -33,21 +40,29 @@ export function Sheet({
   footer,
   height = 'content',
   canDragToClose = true,
+  isPinnedToEnd,
   children,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const removeRoute = useSheetRoute();
   const topInset = useTopInset();
   const bottomInset = useBottomInset();
   const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   // Without dragging, the route's `usePreventRemove` must be able to keep the sheet on screen.
   const requestClose = () => (canDragToClose ? sheetRef.current?.close() : navigation.goBack());
+
+  function keepEndInView(): void {
+    if (isPinnedToEnd) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   const isFooterPinned = !footer || footerHeight < windowHeight * MAX_PINNED_FOOTER_RATIO;
   const footerView = footer && (
@@ -71,10 +86,13 @@ export function Sheet({
     <View
       role="dialog"
       aria-modal
+      // A native View ignores `aria-modal`, and would be flattened away with its escape gesture.
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={requestClose}
       style={styles.fill}
     >
+      {isFocused && <StatusBar style="light" />}
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropOpacity]}
       >
@@ -101,7 +119,7 @@ export function Sheet({
             animationConfigs={ANIMATION_CONFIG}
             handleComponent={SheetHandle}
             backgroundComponent={SheetBackground}
-            onClose={() => navigation.goBack()}
+            onClose={removeRoute}
             // By default the whole content is one "adjustable" element to a screen reader.
             accessible={false}
             accessibilityRole={null}
@@ -109,6 +127,9 @@ export function Sheet({
           >
             <View style={styles.fill}>
               <BottomSheetScrollView
+                ref={scrollRef}
+                onLayout={keepEndInView}
+                onContentSizeChange={keepEndInView}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, height === 'tall' && styles.tallContent]}
               >
