@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { Screen } from '../layout/Screen';
@@ -11,6 +12,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
   static getDerivedStateFromError(error: unknown): State {
     return { failure: { error } };
+  }
+
+  componentDidCatch(): void {
+    // An error in the first screen comes before the navigator has hidden the splash screen.
+    SplashScreen.hide();
   }
 
   render(): ReactNode {

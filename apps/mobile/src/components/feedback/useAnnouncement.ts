@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver read `message` when it changes. Pair it with `aria-live`, which iOS ignores. */
+/**
+ * Has VoiceOver or TalkBack read `message` when it changes. `aria-live` cannot replace this: iOS
+ * ignores it, and Android drops it from a Text and from a View that only affects layout.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
