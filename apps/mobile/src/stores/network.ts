@@ -7,14 +7,21 @@ import { API_URL } from '../api/config';
 
 /** Feed the device's connectivity and foreground state to `onlineManager` and `focusManager`. */
 export function subscribeToDeviceState(): () => void {
-  // NetInfo probes a Google URL by default. Any response from the server proves a connection.
-  NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityTest: async () => true });
+  // By default NetInfo and Android probe a Google URL, which some networks block. Any response
+  // from the server proves a connection.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/health`,
+    reachabilityTest: async () => true,
+    useNativeReachability: false,
+  });
   const removeNetInfoListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // A background app misses network changes, and its probe fails when it is suspended.
+    if (state === 'active') void NetInfo.refresh();
+  });
   return () => {
     removeNetInfoListener();
     appStateSubscription.remove();
