@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAppDelegate,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import english from './locales/en.json';
 
@@ -110,4 +116,23 @@ const withAsyncStorageSize: ConfigPlugin<number> = (expoConfig, sizeInMegabytes)
     return gradleConfig;
   });
 
-export default withAsyncStorageSize(config, 512);
+const BACKUP_EXCLUSION_SOURCE = `    var documentsURL = URL.documentsDirectory
+    var documentsValues = URLResourceValues()
+    documentsValues.isExcludedFromBackup = true
+    try? documentsURL.setResourceValues(documentsValues)`;
+
+/** iOS backs up the documents directory, with the scene photos; expo-file-system cannot opt out. */
+const withDocumentsExcludedFromBackup: ConfigPlugin = (expoConfig) =>
+  withAppDelegate(expoConfig, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'wordglass-backup-exclusion',
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SOURCE,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
+
+export default withDocumentsExcludedFromBackup(withAsyncStorageSize(config, 512));

@@ -64,6 +64,13 @@ describe('iOS', () => {
     });
   }
 
+  test('keeps scene photos out of backups', () => {
+    assert.match(
+      readProjectFile('ios/Wordglass/AppDelegate.swift'),
+      /URL\.documentsDirectory[^}]*isExcludedFromBackup = true[^}]*didFinishLaunchingWithOptions/,
+    );
+  });
+
   test('declares no tracking', () => {
     assert.match(readPrivacyManifest(), /NSPrivacyTracking<\/key>\s*<false\/>/);
   });
