@@ -15,7 +15,7 @@ async function listLemmasOnAnotherPhone(account: TestAccount) {
   return (await phone.listWords()).map(({ lemma }) => lemma);
 }
 
-test('check 11: offline, the Library and a saved word display after a restart', async ({
+test('a word restored from the account opens offline after a restart', async ({
   app,
   page,
   network,

@@ -1,6 +1,6 @@
 import { expect, test } from '../support';
 
-test('a lookup past the daily limit is refused and not counted', async ({ app, lookup }) => {
+test('acceptance check 6: a 21st lookup is refused and not counted', async ({ app, lookup }) => {
   const { api } = await app.open({ usage: { lookups: 20 } });
 
   await lookup.submit('écluse');
@@ -9,7 +9,12 @@ test('a lookup past the daily limit is refused and not counted', async ({ app, l
   expect((await api.getAccount()).usage.lookups).toBe(20);
 });
 
-test('offline, a saved word opens and Lookup says so', async ({ page, app, lookup, network }) => {
+test('acceptance check 11: offline, a saved word opens and Lookup says so', async ({
+  page,
+  app,
+  lookup,
+  network,
+}) => {
   await app.open();
   await lookup.submit('écluse');
   await lookup.pressButton('actions.save');

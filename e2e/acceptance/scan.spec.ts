@@ -25,7 +25,7 @@ async function performPinch(page: Page, center: { x: number; y: number }) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('check 4: a tapped word of a scanned menu is explained with examples', async ({
+test('acceptance check 4: a tapped word of a scanned menu is explained with examples', async ({
   page,
   app,
 }) => {
@@ -40,7 +40,7 @@ test('check 4: a tapped word of a scanned menu is explained with examples', asyn
   await expect(getWordDetail(page).getByRole('heading', { name: 'Examples' })).toBeVisible();
 });
 
-test('check 5: with the camera denied, Scan explains why and imports a photo', async ({
+test('acceptance check 5: with the camera denied, Scan explains why and imports a photo', async ({
   page,
   app,
 }) => {

@@ -29,7 +29,10 @@ async function getRects(locator: Locator) {
   return Promise.all(elements.map(async (element) => (await element.boundingBox())!));
 }
 
-test('check 3: a child has no Scene tab, and a direct call is forbidden', async ({ app, page }) => {
+test('acceptance check 3: a child has no Scene tab, and a direct call is forbidden', async ({
+  app,
+  page,
+}) => {
   const { api, profiles } = await app.open({ profiles: [{ ageBand: 'child6_9' }] });
   const photo = new Blob([await readFile(getSamplePath('desk'))], { type: 'image/jpeg' });
 
@@ -39,7 +42,11 @@ test('check 3: a child has no Scene tab, and a direct call is forbidden', async 
   });
 });
 
-test('check 7: an analysed scene has chips and is in the Library', async ({ app, page, t }) => {
+test('acceptance check 7: an analysed scene has chips and is in the Library', async ({
+  app,
+  page,
+  t,
+}) => {
   await app.open();
   await takeScenePhoto(page, t);
 
@@ -53,7 +60,11 @@ test('check 7: an analysed scene has chips and is in the Library', async ({ app,
   expect(await listServerMedia()).toEqual([]);
 });
 
-test('check 8: Save all adds 4 of 6 words when 2 are saved', async ({ app, page, t }) => {
+test('acceptance check 8: Save all adds 4 of 6 words when 2 are saved', async ({
+  app,
+  page,
+  t,
+}) => {
   const words = ['Lampe', 'carnet'].map((term) => ({ term, lemma: term }));
   const { scenes } = await app.open({ scenes: ['desk'], words });
   await page.getByRole('tab', { name: 'Library' }).click();

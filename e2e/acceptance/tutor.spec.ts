@@ -10,7 +10,11 @@ import {
 
 const REPLY = 'Tu peux allumer le lampe ?';
 
-test('a reply gets four sub-scores, and their mean overall', async ({ app, page, t }) => {
+test('acceptance check 9: a reply gets four sub-scores and their mean', async ({
+  app,
+  page,
+  t,
+}) => {
   const { scenes } = await app.open({ scenes: ['desk'] });
   await openChat(page, t, scenes[0]);
 
@@ -24,7 +28,11 @@ test('a reply gets four sub-scores, and their mean overall', async ({ app, page,
   await expect(page.getByLabel(`Overall ${mean.toFixed(1)} out of 10`)).toBeVisible();
 });
 
-test('a reopened scene continues the same conversation', async ({ app, page, t }) => {
+test('acceptance check 10: a reopened scene continues its conversation', async ({
+  app,
+  page,
+  t,
+}) => {
   const { api, scenes } = await app.open({ scenes: ['desk'] });
   await openChat(page, t, scenes[0]);
   await sendReply(page, t, REPLY);
