@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { Locator } from '@playwright/test';
 
-import { hasOverlap } from '../../apps/mobile/src/features/scenes/layout/placeChips';
+import { hasOverlap } from '../../apps/mobile/src/features/scenes/layout/positionChips';
 import { createAccount, expect, getSamplePath, STATE_DIRECTORY, test } from '../support';
 import {
   getChips,

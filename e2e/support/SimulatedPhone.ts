@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import type { SyncRequest, SyncResponse } from '../../apps/mobile/src/api/types';
 import {
   createSavedWordsStore,
   type SavedWordsStore,
 } from '../../apps/mobile/src/stores/savedWords/createSavedWordsStore';
-import type { SyncRequest, SyncResponse } from '../../apps/mobile/src/stores/savedWords/types';
 import { createMemoryStorage } from '../../apps/mobile/src/testing/memoryStorage';
 import type { TestAccount } from './accounts';
 

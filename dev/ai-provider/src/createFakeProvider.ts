@@ -7,7 +7,7 @@ import { generateImage, type ImageRequest } from './imageGenerations';
 import { createModeRegistry, parseModeRule } from './modes';
 
 export type { TokenEvent } from './chatCompletions';
-export type { Mode, ModeRule } from './modes';
+
 export type FakeProviderOptions = Partial<StreamOptions>;
 
 /** Slow enough that streaming is visible, fast enough that a scene takes under two seconds. */

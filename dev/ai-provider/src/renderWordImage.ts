@@ -19,7 +19,7 @@ const GRADIENTS = [
 ];
 
 /** Prefer the sense whose explanation is `meaning`, so that each `Schloss` gets its own picture. */
-export function findEmojiName({ word, lang, meaning }: ImageSubject): string {
+function findEmojiName({ word, lang, meaning }: ImageSubject): string {
   const senses = findSenses(word, lang);
   const explainedSense = senses.find(({ meanings }) =>
     Object.values(meanings).some(({ explanation }) =>

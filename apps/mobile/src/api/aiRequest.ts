@@ -1,13 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import { openPrompt } from '../stores/prompts';
 import { getSession } from '../stores/session';
 import { getCachedAccount, invalidateAccount } from './account';
 import { ApiError, hasErrorCode } from './ApiError';
+import { requireConnection } from './connection';
 import { invalidateProfiles } from './profiles';
 
 async function requireAiConsent(): Promise<void> {
-  if (!onlineManager.isOnline()) throw new ApiError('offline');
+  requireConnection();
   if (!(await openPrompt('AiConsent', {}))) throw new ApiError('consent_required');
 }
 

@@ -1,15 +1,7 @@
 import { apiClient } from './client';
-import type { components } from './schema';
+import type { SyncRequest, SyncResponse } from './types';
 
-type Schemas = components['schemas'];
-
-export async function syncWords(
-  profileId: string,
-  request: Schemas['WordSyncRequest'],
-): Promise<Schemas['WordSyncResponse']> {
-  const response = await apiClient.post<Schemas['WordSyncResponse']>(
-    `/profiles/${profileId}/words/sync`,
-    request,
-  );
+export async function syncWords(profileId: string, request: SyncRequest): Promise<SyncResponse> {
+  const response = await apiClient.post<SyncResponse>(`/profiles/${profileId}/words/sync`, request);
   return response.data;
 }

@@ -5,5 +5,5 @@ export {
   formatPastDay,
   formatResetTime,
 } from './format';
-export { getDeviceLanguage, getInterfaceLanguage, i18n, setInterfaceLanguage } from './instance';
+export { getInterfaceLanguage, i18n, setInterfaceLanguage } from './instance';
 export { isLanguage, LANGUAGE_OPTIONS, LANGUAGES, NATIVE_LANGUAGE_NAMES } from './languages';

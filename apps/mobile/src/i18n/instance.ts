@@ -17,7 +17,7 @@ declare module 'i18next' {
 }
 
 /** The first of the device's preferred languages that the app supports, or English. */
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const languageCodes = getLocales().map((locale) => locale.languageCode);
   return languageCodes.find(isLanguage) ?? 'en';
 }

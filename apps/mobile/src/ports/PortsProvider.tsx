@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import type { Billing } from './billing';
 import type { BrowserSignIn } from './browserSignIn';
@@ -32,7 +32,7 @@ export function PortsProvider({ ports, children }: { ports: Ports; children: Rea
 }
 
 export function usePorts(): Ports {
-  const ports = useContext(PortsContext);
+  const ports = use(PortsContext);
   if (ports === null) {
     throw new Error('usePorts was called outside a PortsProvider.');
   }

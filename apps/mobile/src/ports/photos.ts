@@ -1,3 +1,5 @@
+import type { Size } from '../geometry';
+
 /** The longest side, in pixels, of a photo that is recognized, shown or stored. */
 export const MAX_PHOTO_SIZE = 3072;
 
@@ -27,8 +29,6 @@ export type Photos = {
   /** Deletes a temporary file. Does nothing when it is already deleted. */
   discard(uri: string): Promise<void>;
 };
-
-type Size = { width: number; height: number };
 
 /** Scales `size` down, never up, so that its longest side is at most `maxSize`. */
 export function fitWithin({ width, height }: Size, maxSize: number): Size {

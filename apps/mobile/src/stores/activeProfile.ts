@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import type { Profile } from '../api/types';
 import type { SecureStorage } from '../ports';
@@ -29,7 +29,7 @@ export function useActiveProfileId(): string | null | undefined {
 
 /** For screens that also open before a profile has been picked. */
 export function useOptionalActiveProfile(): Profile | null {
-  return useContext(ActiveProfileContext);
+  return use(ActiveProfileContext);
 }
 
 export function useActiveProfile(): Profile {

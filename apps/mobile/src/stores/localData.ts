@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { queryClient } from '../api/queryClient';
-import type { Ports } from '../ports';
+import type { Files } from '../ports';
 import { getDirectoryPath } from '../storage/filePaths';
 import { evictStoredValues } from '../storage/storedValue';
 import { closeSavedWordsStores } from './savedWords/registry';
@@ -16,7 +16,7 @@ export async function eraseRecords(ownerId: string): Promise<void> {
 
 /** Remove every record, query and file of a deleted profile or, without `profileId`, account. */
 export async function eraseLocalData(
-  files: Ports['files'],
+  files: Files,
   scope: { accountId: string; profileId?: string },
 ): Promise<void> {
   const ownerId = scope.profileId ?? scope.accountId;

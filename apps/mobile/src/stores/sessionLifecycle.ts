@@ -4,14 +4,12 @@ import { storeAccount } from '../api/account';
 import { fetchTokenAccount, revokeRefreshToken } from '../api/auth';
 import { queryClient } from '../api/queryClient';
 import type { SessionTokens } from '../api/types';
-import { usePorts, type Ports } from '../ports';
+import { usePorts, type Ports, type SecureStorage } from '../ports';
 import { setActiveProfileId } from './activeProfile';
 import { eraseLocalData } from './localData';
 import { clearParentPin, loadParentPin } from './parentPin';
 import { closeSavedWordsStores } from './savedWords/registry';
 import { clearSession, getSession, useSessionStore, type Session } from './session';
-
-type SecureStorage = Ports['secureStorage'];
 
 export const SESSION_KEY = 'wordglass.v1.session';
 

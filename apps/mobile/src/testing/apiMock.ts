@@ -8,3 +8,16 @@ export const apiMock = new AxiosMockAdapter(apiClient);
 
 /** Answers the calls of `api/auth.ts`. */
 export const authMock = new AxiosMockAdapter(authClient);
+
+/** Return the JSON bodies that the app has posted to `path`, oldest first. */
+export function listPostedBodies(path: string) {
+  return apiMock.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
+}
+
+/** Keep posts to `path` pending. The returned function answers them with `body`. */
+export function holdPostResponse(path: string, status = 200) {
+  let respond!: (body: object) => void;
+  const body = new Promise<object>((resolve) => (respond = resolve));
+  apiMock.onPost(path).reply(async () => [status, await body]);
+  return respond;
+}

@@ -4,7 +4,6 @@ import type { WordEntry } from '../api/types';
 import type { WordSelection } from '../routes';
 import { buildStorageKey } from '../storage/keys';
 import { buildCacheKey, type CacheRecord, type DeferredLookup } from '../stores/lookups';
-import { apiMock } from './apiMock';
 import { buildProfile, buildWordEntry, PROFILE_SCOPE } from './factories';
 
 export const MENU_ITEM = 'Joue de bœuf mijotée';
@@ -47,17 +46,4 @@ export function readCacheRecords() {
 
 export function readDeferredLookups() {
   return readStoredList<DeferredLookup>('deferredLookups');
-}
-
-/** Return the JSON bodies that the app has posted to `path`, oldest first. */
-export function listPostedBodies(path: string) {
-  return apiMock.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
-}
-
-/** Keep posts to `path` pending. The returned function answers them with `body`. */
-export function holdPostResponse(path: string, status = 200) {
-  let respond!: (body: object) => void;
-  const body = new Promise<object>((resolve) => (respond = resolve));
-  apiMock.onPost(path).reply(async () => [status, await body]);
-  return respond;
 }

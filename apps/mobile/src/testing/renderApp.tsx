@@ -57,14 +57,14 @@ export async function renderApp(options: Options = {}) {
   );
   const user = userEvent.setup();
 
-  async function press(name: string | RegExp, role = 'button') {
+  async function pressControl(name: string | RegExp, role = 'button') {
     const elements = await screen.findAllByRole(role, { name }, { timeout: 10_000 });
     await user.press(elements.at(-1)!);
   }
 
   async function enterPin(pin = PARENT_PIN) {
-    for (const digit of pin) await press(digit);
+    for (const digit of pin) await pressControl(digit);
   }
 
-  return { user, ports, server, press, enterPin };
+  return { user, ports, server, pressControl, enterPin };
 }

@@ -1,7 +1,7 @@
 import { NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { render, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -74,5 +74,11 @@ export function renderScreen(element: ReactElement, options: Options = {}) {
       </PortsProvider>
     </GestureHandlerRootView>,
   );
-  return { user: userEvent.setup(), ports, navigationActions };
+  const user = userEvent.setup();
+
+  async function pressButton(name: string | RegExp) {
+    await user.press(await screen.findByRole('button', { name, disabled: false }));
+  }
+
+  return { user, pressButton, ports, navigationActions };
 }

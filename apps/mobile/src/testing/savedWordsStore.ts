@@ -1,6 +1,6 @@
-import type { SyncedWord, WordEntry } from '../api/types';
+import type { SyncedWord, SyncRequest, SyncResponse, WordEntry } from '../api/types';
 import { createSavedWordsStore } from '../stores/savedWords/createSavedWordsStore';
-import type { NewWord, SyncRequest, SyncResponse } from '../stores/savedWords/types';
+import type { NewWord } from '../stores/savedWords/types';
 import { buildSyncedWord, buildWordEntry, PROFILE_SCOPE } from './factories';
 import { createMemoryStorage } from './memoryStorage';
 

@@ -6,8 +6,6 @@ import { createSavedWord } from '../stores/savedWords/wordIndex';
 import { createWordStorage } from '../stores/savedWords/wordStorage';
 import { buildSyncedWord, PROFILE_SCOPE } from './factories';
 
-export { buildSyncedWord, buildWordEntry } from './factories';
-
 /** Store synced words before rendering. Their ids default to `word-1`, `word-2` and so on. */
 export async function storeSavedWords(scope: ProfileScope, words: Partial<SavedWord>[]) {
   const storage = createWordStorage(AsyncStorage, scope);

@@ -118,8 +118,8 @@ function findBoundaries(line: string, rules: LanguageRules): number[] {
 export function splitSentences(text: string, language: Language): TextSpan[] {
   return [...text.matchAll(/\S.*/g)].flatMap(({ 0: line, index: lineStart }) => {
     const startIndexes = [0, ...findBoundaries(line, LANGUAGE_RULES[language])];
-    return startIndexes.map((startIndex, position) => ({
-      text: line.slice(startIndex, startIndexes[position + 1]).trimEnd(),
+    return startIndexes.map((startIndex, listIndex) => ({
+      text: line.slice(startIndex, startIndexes[listIndex + 1]).trimEnd(),
       startIndex: lineStart + startIndex,
     }));
   });

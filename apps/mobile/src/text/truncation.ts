@@ -1,3 +1,4 @@
+import { getEndIndex } from './spans';
 import { splitSentences } from './splitSentences';
 import type { Language, TextSpan } from './types';
 
@@ -35,7 +36,7 @@ export function truncateAtSentence(text: string, maxLength: number, language: La
   if (text.length <= maxLength) return text;
 
   const sentenceEnd = splitSentences(text, language)
-    .map((sentence) => sentence.startIndex + sentence.text.length)
+    .map(getEndIndex)
     .filter((endIndex) => endIndex <= maxLength)
     .pop();
   if (sentenceEnd !== undefined) return text.slice(0, sentenceEnd);

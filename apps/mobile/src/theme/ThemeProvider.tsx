@@ -1,6 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { createContext, use, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
@@ -12,12 +11,6 @@ const darkTheme: AppTheme = { isDark: true, colors: darkColors };
 
 const ThemeContext = createContext(lightTheme);
 
-const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => (
-    <Ionicons name={name as keyof typeof Ionicons.glyphMap} color={color} size={size} />
-  ),
-};
-
 /** Follows the system's colour scheme. Dialogs render here, so put app-wide providers above it. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
@@ -25,9 +18,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
-        {children}
-      </PaperProvider>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
     </ThemeContext>
   );
 }

@@ -10,7 +10,7 @@ const fixedColors = {
   onPhotoChip: '#1E293B',
   photoAccent: '#1565C0',
   wordHighlight: 'rgba(66, 165, 245, 0.2)',
-  selectedWordHighlight: 'rgba(66, 165, 245, 0.3)',
+
   savedWordHighlight: 'rgba(244, 185, 66, 0.42)',
   savedWordUnderline: '#8A5300',
   transparent: 'transparent',
@@ -85,7 +85,7 @@ export const avatarColors = [
   { background: '#DCEDC8', foreground: '#33691E' },
 ] as const;
 
-/** Foreground and background of each tone that tags, banners and icon tiles share. */
+/** Foreground and background of each tone that tags and banners share. */
 export const toneColors = {
   primary: { foreground: 'primary', background: 'primaryContainer' },
   success: { foreground: 'success', background: 'successContainer' },

@@ -1,53 +1,15 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Colors } from './colors';
 import { fontFamilies } from './typography';
 
 export type AppTheme = { isDark: boolean; colors: Colors };
 
+/** The app uses only Paper's Portal and Modal, and gives the modal's surface its own colour. */
 export function createPaperTheme({ isDark, colors }: AppTheme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    fonts: configureFonts({
-      config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
-    }),
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      primaryContainer: colors.primaryContainer,
-      onPrimaryContainer: colors.primary,
-      secondary: colors.primary,
-      onSecondary: colors.onPrimary,
-      secondaryContainer: colors.primaryContainer,
-      onSecondaryContainer: colors.primary,
-      background: colors.background,
-      onBackground: colors.text,
-      surface: colors.surface,
-      onSurface: colors.text,
-      surfaceVariant: colors.surfaceVariant,
-      onSurfaceVariant: colors.textSecondary,
-      outline: colors.outline,
-      outlineVariant: colors.outline,
-      error: colors.error,
-      errorContainer: colors.errorContainer,
-      onErrorContainer: colors.error,
-      inverseSurface: colors.inverseSurface,
-      inverseOnSurface: colors.onInverseSurface,
-      inversePrimary: colors.inversePrimary,
-      backdrop: colors.backdrop,
-      elevation: {
-        level0: colors.transparent,
-        level1: colors.surface,
-        level2: colors.surface,
-        level3: colors.surface,
-        level4: colors.surface,
-        level5: colors.surface,
-      },
-    },
-  };
+  return { ...baseTheme, colors: { ...baseTheme.colors, backdrop: colors.backdrop } };
 }
 
 export function createNavigationTheme({ isDark, colors }: AppTheme): NavigationTheme {

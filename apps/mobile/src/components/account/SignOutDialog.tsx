@@ -30,13 +30,9 @@ export function SignOutDialog({ profiles, isVisible, onClose }: Props) {
       message={account && t('signOut.message', { email: account.email })}
       confirmLabel={t(isSyncIncomplete ? 'signOut.confirmAnyway' : 'signOut.action')}
       isDestructive={isSyncIncomplete}
-      isLoading={sync.isPending}
-      error={sync.error}
+      mutation={sync}
       onConfirm={isSyncIncomplete ? endSession : sync.mutate}
-      onClose={() => {
-        sync.reset();
-        onClose();
-      }}
+      onClose={onClose}
     >
       {sync.data ? (
         <Banner

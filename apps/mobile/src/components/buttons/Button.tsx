@@ -11,7 +11,7 @@ const VARIANTS = {
   tonal: { foreground: 'primary', background: 'primaryContainer' },
   text: { foreground: 'primary', background: 'transparent' },
   success: { foreground: 'surface', background: 'success' },
-  successTonal: { foreground: 'success', background: 'successContainer' },
+
   danger: { foreground: 'surface', background: 'error' },
   dangerTonal: { foreground: 'error', background: 'errorContainer' },
   dangerText: { foreground: 'error', background: 'transparent' },

@@ -12,17 +12,11 @@ const PERMISSION_TEXT = { title: 'Camera needed', message: 'It finds the words.'
 function renderCapture(portOverrides = {}) {
   const onPhoto = jest.fn();
   const ports = createFakePorts(portOverrides);
-  const { user } = renderScreen(
-    <PhotoCapture
-      title="Scan"
-      hint="Aim"
-      permissionText={PERMISSION_TEXT}
-      toolbar={null}
-      onPhoto={onPhoto}
-    />,
+  const { user, pressButton } = renderScreen(
+    <PhotoCapture title="Scan" hint="Aim" permissionText={PERMISSION_TEXT} onPhoto={onPhoto} />,
     { ports },
   );
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+
   return { user, ports, onPhoto, pressButton };
 }
 

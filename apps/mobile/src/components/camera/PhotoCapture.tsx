@@ -1,11 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePorts, type Photo } from '../../ports';
 import { runWithParentPin } from '../../stores/parentPin';
+import { useWordLanguage } from '../../stores/wordLanguage';
 import { Button } from '../buttons/Button';
 import { showErrorSnackbar } from '../feedback/showErrorSnackbar';
 import { StateView, type StateViewProps } from '../feedback/StateView';
+import { LanguageChip } from '../inputs/LanguageChip';
 import { Screen } from '../layout/Screen';
 import { ScreenTitle } from '../layout/ScreenTitle';
 import { ProfileButton } from '../profile/ProfileButton';
@@ -21,14 +23,23 @@ type Props = {
   hint: string;
   /** Says why the screen needs the camera. */
   permissionText: { title: string; message: string };
-  /** Controls at the top of the viewfinder. */
-  toolbar: ReactNode;
   /** Receives a temporary file, which the caller stores or discards. */
   onPhoto: (photo: Photo) => void;
 };
 
+function CaptureToolbar() {
+  const [language, setLanguage] = useWordLanguage();
+
+  return (
+    <>
+      <LanguageChip variant="overlay" value={language} onChange={setLanguage} />
+      <ProfileButton />
+    </>
+  );
+}
+
 /** A whole screen that gets one photo from the camera or the photo library. */
-export function PhotoCapture({ title, hint, permissionText, toolbar, onPhoto }: Props) {
+export function PhotoCapture({ title, hint, permissionText, onPhoto }: Props) {
   const { t } = useTranslation(['camera', 'common']);
   const { photos, system } = usePorts();
   const { permission, requestPermission } = useCameraPermission();
@@ -51,7 +62,7 @@ export function PhotoCapture({ title, hint, permissionText, toolbar, onPhoto }: 
     </Screen>
   );
 
-  if (!permission) return <PhotoScreen toolbar={toolbar} />;
+  if (!permission) return <PhotoScreen toolbar={<CaptureToolbar />} />;
   if (isUndecodable) {
     const text = { title: t('undecodable.title'), message: t('undecodable.message') };
     return renderState(
@@ -78,7 +89,7 @@ export function PhotoCapture({ title, hint, permissionText, toolbar, onPhoto }: 
   }
   return (
     <Viewfinder
-      toolbar={toolbar}
+      toolbar={<CaptureToolbar />}
       hint={hint}
       isLoading={isLoading}
       onCapture={loadPhoto}

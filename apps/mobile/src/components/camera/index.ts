@@ -1,2 +1,3 @@
 export { PhotoCapture } from './PhotoCapture';
 export { PhotoScreen } from './PhotoScreen';
+export { useTemporaryPhoto } from './useTemporaryPhoto';

@@ -1,21 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, toneColors, useAppTheme, type Tone } from '../../theme';
+import { radius, useAppTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
-type Props = { icon: IconName; size?: number; tone?: Tone };
+const SIZE = 48;
 
 /** An icon on a tinted square, the size and shape of a thumbnail. */
-export function IconTile({ icon, size = 48, tone = 'primary' }: Props) {
+export function IconTile({ icon }: { icon: IconName }) {
   const { colors } = useAppTheme();
-  const { foreground, background } = toneColors[tone];
+
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={Math.min(size / 2, 30)} color={foreground} />
+    <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
+      <Icon name={icon} size={SIZE / 2} color="primary" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.thumbnail },
+  tile: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.thumbnail,
+  },
 });

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import { getEndIndex } from '../../text/spans';
 import type { TextSpan } from '../../text/types';
 import { Text, type TextProps } from './Text';
 
@@ -10,8 +11,8 @@ type Props<Token> = Omit<TextProps, 'children'> & {
   getTokenProps: (token: Token) => TextProps;
 };
 
-function getEndIndex(token: TextSpan | undefined): number {
-  return token ? token.startIndex + token.text.length : 0;
+function getGapStart(previousToken: TextSpan | undefined): number {
+  return previousToken ? getEndIndex(previousToken) : 0;
 }
 
 /** One native text view. Its words are link spans, which screen readers list and activate. */
@@ -25,13 +26,13 @@ export function TappableText<Token extends TextSpan>({
     <Text {...props}>
       {tokens.map((token, index) => (
         <Fragment key={token.startIndex}>
-          {text.slice(getEndIndex(tokens[index - 1]), token.startIndex)}
+          {text.slice(getGapStart(tokens[index - 1]), token.startIndex)}
           <Text role="link" {...getTokenProps(token)}>
             {token.text}
           </Text>
         </Fragment>
       ))}
-      {text.slice(getEndIndex(tokens.at(-1)))}
+      {text.slice(getGapStart(tokens.at(-1)))}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +14,11 @@ type Props = Omit<DialogProps, 'children'> & {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** The dialog stays open until the caller hides it, so it can show the progress or an error. */
+  /** The dialog stays open until the caller hides it. */
   onConfirm: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  error?: unknown;
+  /** What `onConfirm` starts. The dialog shows its progress or error, and resets it on closing. */
+  mutation?: Pick<UseMutationResult, 'isPending' | 'error' | 'reset'>;
   children?: ReactNode;
 };
 
@@ -27,20 +28,24 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   isDestructive,
-  isLoading,
-  error,
+  mutation,
   children,
   ...props
 }: Props) {
   const { t } = useTranslation();
-  const closeUnlessLoading = () => {
-    if (!isLoading) props.onClose();
-  };
+  const isLoading = mutation?.isPending;
+
+  function closeUnlessLoading(): void {
+    if (isLoading) return;
+    mutation?.reset();
+    props.onClose();
+  }
+
   return (
     <Dialog {...props} onClose={closeUnlessLoading}>
       {message && <Text color="textSecondary">{message}</Text>}
       {children}
-      <ErrorBanner error={error} />
+      <ErrorBanner error={mutation?.error} />
       <View style={styles.actions}>
         <ButtonRow>
           <Button

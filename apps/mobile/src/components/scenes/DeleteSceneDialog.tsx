@@ -19,7 +19,7 @@ export function DeleteSceneDialog({ scene, isVisible, onClose }: Props) {
   const navigation = useNavigation();
   const scope = useProfileScope();
   const { files } = usePorts();
-  const { mutate, reset, error, isPending } = useMutation({
+  const deletion = useMutation({
     mutationFn: () => deleteScene(scene.id),
     async onSuccess() {
       // Leaving comes first, so that no open screen reports the scene as missing.
@@ -38,13 +38,9 @@ export function DeleteSceneDialog({ scene, isVisible, onClose }: Props) {
       message={t('delete.message')}
       confirmLabel={t('common:actions.delete')}
       isDestructive
-      isLoading={isPending}
-      error={error}
-      onConfirm={mutate}
-      onClose={() => {
-        reset();
-        onClose();
-      }}
+      mutation={deletion}
+      onConfirm={deletion.mutate}
+      onClose={onClose}
     />
   );
 }

@@ -11,9 +11,8 @@ const SCENE_PATH = `/scenes/${SCENE_ID}`;
 
 async function openMenu(options?) {
   const result = renderScreen(<SceneMenu scene={buildScene()} />, options);
-  async function pressButton(name) {
-    await result.user.press(await screen.findByRole('button', { name }));
-  }
+  const { pressButton } = result;
+
   async function renameScene(title) {
     await pressButton('Rename scene');
     await result.user.paste(await screen.findByLabelText('Name'), title);

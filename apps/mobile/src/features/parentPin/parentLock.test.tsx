@@ -22,7 +22,7 @@ const FAMILY = {
 async function openChildSettings() {
   await storeSavedWords({ accountId: ACCOUNT_ID, profileId: CHILD.id }, [{}]);
   const app = await renderApp(FAMILY);
-  await app.press('Settings', 'tab');
+  await app.pressControl('Settings', 'tab');
   return app;
 }
 
@@ -37,20 +37,20 @@ test.each([
   ['sign out', [/Sign out/]],
   ['delete the account', [/Delete account/]],
 ])('a child needs the PIN to %s, through %p', async (purpose, buttonNames) => {
-  const { press } = await openChildSettings();
+  const { pressControl } = await openChildSettings();
 
-  for (const name of buttonNames) await press(name);
+  for (const name of buttonNames) await pressControl(name);
 
   expect(await screen.findByText(`Enter the parent PIN to ${purpose}.`)).toBeOnTheScreen();
 });
 
 test('an outside link stays closed when the PIN screen is left', async () => {
-  const { press, ports } = await openChildSettings();
-  await press(/Privacy, terms/);
-  await press(/Privacy policy/, 'link');
+  const { pressControl, ports } = await openChildSettings();
+  await pressControl(/Privacy, terms/);
+  await pressControl(/Privacy policy/, 'link');
   await screen.findByText('Ask a grown-up');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(ports.system.openWebPage).not.toHaveBeenCalled();
 });
@@ -58,46 +58,46 @@ test('an outside link stays closed when the PIN screen is left', async () => {
 test('a child needs the PIN to open the phone’s settings', async () => {
   const ports = createFakePorts();
   ports.camera.getPermission.mockResolvedValue({ status: 'denied', canAskAgain: false });
-  const { press } = await renderApp({ ...FAMILY, ports });
+  const { pressControl } = await renderApp({ ...FAMILY, ports });
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(await screen.findByText('Ask a grown-up')).toBeOnTheScreen();
 });
 
 test('the PIN allows one action, and is asked again for the next', async () => {
-  const { press, enterPin } = await openChildSettings();
-  await press('Edit profile');
+  const { pressControl, enterPin } = await openChildSettings();
+  await pressControl('Edit profile');
   await enterPin();
   await screen.findByLabelText('Name');
-  await press('Back');
+  await pressControl('Back');
 
-  await press(/Delete account/);
+  await pressControl(/Delete account/);
 
   expect(await screen.findByText('Ask a grown-up')).toBeOnTheScreen();
 });
 
 test('opening an adult profile with the PIN releases the lock', async () => {
-  const { press, enterPin } = await openChildSettings();
-  await press('Switch');
-  await press(/^Elif,/);
+  const { pressControl, enterPin } = await openChildSettings();
+  await pressControl('Switch');
+  await pressControl(/^Elif,/);
   await enterPin();
   await screen.findByRole('tab', { name: 'Scene' });
 
-  await press('Settings', 'tab');
-  await press('Edit profile');
+  await pressControl('Settings', 'tab');
+  await pressControl('Edit profile');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Elif');
 });
 
 test('making the open profile adult behind the PIN opens it as an adult', async () => {
   apiMock.onPatch(`/profiles/${CHILD.id}`).reply(200, { ...CHILD, ageBand: 'adult' });
-  const { press, enterPin } = await openChildSettings();
-  await press('Edit profile');
+  const { pressControl, enterPin } = await openChildSettings();
+  await pressControl('Edit profile');
   await enterPin();
 
-  await press('Adult', 'radio');
-  await press('Save profile');
+  await pressControl('Adult', 'radio');
+  await pressControl('Save profile');
 
   expect(await screen.findByRole('tab', { name: 'Scene' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
+import type { Size } from '../../geometry';
 import type { Box } from '../../text/types';
-import type { Size } from './hitTesting';
 
 // Fractions of a box's height, so that marks keep their proportions on small and large print.
 const HORIZONTAL_PADDING = 0.06;

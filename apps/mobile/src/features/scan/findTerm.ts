@@ -1,3 +1,4 @@
+import { getEndIndex } from '../../text/spans';
 import type { PageToken, ParsedPage } from '../../text/types';
 
 /** Return the first occurrence of `term` as a token. A phrase gets the boxes of all its words. */
@@ -13,7 +14,7 @@ export function findTerm({ tokens, sentences }: ParsedPage, term: string): PageT
       (word) =>
         word.sentenceIndex === sentenceIndex &&
         word.startIndex < startIndex + term.length &&
-        word.startIndex + word.text.length > startIndex,
+        getEndIndex(word) > startIndex,
     )
     .flatMap((word) => word.boxes);
   return { text: term, boxes, sentenceIndex, startIndex };

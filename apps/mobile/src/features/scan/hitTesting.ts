@@ -1,7 +1,5 @@
+import type { Point, Size } from '../../geometry';
 import type { PageToken } from '../../text/types';
-
-export type Size = { width: number; height: number };
-export type Point = { x: number; y: number };
 
 /** The photo is centered in the viewport, scaled about its center, then translated. Units are dp. */
 export type PhotoLayout = {

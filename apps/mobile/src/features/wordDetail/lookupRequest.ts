@@ -1,7 +1,7 @@
-import { onlineManager, skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { ApiError } from '../../api/ApiError';
+import { requireConnection } from '../../api/connection';
 import { requestExplanation } from '../../api/explanations';
 import type { WordEntry } from '../../api/types';
 import type { WordSelection } from '../../routes';
@@ -48,7 +48,7 @@ async function storeResult(request: LookupRequest, payload: WordEntry): Promise<
 }
 
 async function sendLookupRequest(request: LookupRequest): Promise<WordEntry> {
-  if (!onlineManager.isOnline()) throw new ApiError('offline');
+  requireConnection();
   const { requestId, scope, selection, audience } = request;
   const entry = await requestExplanation({
     requestId,

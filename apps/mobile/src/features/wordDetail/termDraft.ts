@@ -1,5 +1,6 @@
 import type { WordSelection } from '../../routes';
 import { MAX_TERM_LENGTH } from '../../stores/lookups';
+import { getEndIndex } from '../../text/spans';
 import { tokenizeText } from '../../text/tokenizeText';
 import type { Language, TextSpan } from '../../text/types';
 
@@ -14,10 +15,6 @@ function splitSentence(sentence: string, startIndex: number, endIndex: number): 
     term: sentence.slice(startIndex, endIndex),
     suffix: sentence.slice(endIndex),
   };
-}
-
-function getEndIndex({ text, startIndex }: TextSpan): number {
-  return startIndex + text.length;
 }
 
 export function createTermDraft({ term, context }: WordSelection): TermDraft {

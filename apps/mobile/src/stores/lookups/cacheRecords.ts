@@ -15,8 +15,8 @@ export type CacheRecord = {
 };
 
 /** About 400 KB of JSON, well inside Android's 2 MB for one AsyncStorage value. */
-export const MAX_CACHE_RECORD_COUNT = 400;
-export const MAX_RECENT_LOOKUP_COUNT = 20;
+const MAX_CACHE_RECORD_COUNT = 400;
+const MAX_RECENT_LOOKUP_COUNT = 20;
 
 /** 32-bit FNV-1a. */
 function hashText(text: string): string {

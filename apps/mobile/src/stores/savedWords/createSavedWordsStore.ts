@@ -1,17 +1,10 @@
 // Nothing imported from here may import React Native: tests and benchmarks run it in plain Node.
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { SyncedWord } from '../../api/types';
+import type { SyncedWord, SyncRequest, SyncResponse } from '../../api/types';
 import type { ProfileScope } from '../../storage/keys';
 import { createSavedWordsState, type SavedWordsState } from './state';
-import type {
-  KeyValueStorage,
-  NewWord,
-  SavedWord,
-  SyncRequest,
-  SyncResponse,
-  WordUpdate,
-} from './types';
+import type { KeyValueStorage, NewWord, SavedWord, WordUpdate } from './types';
 import { createWordDeletion, type WordDeletion } from './wordDeletion';
 import { createSavedWord, getTermKey, type WordIndex } from './wordIndex';
 import { createWordRepository } from './wordRepository';
@@ -110,8 +103,8 @@ export function createSavedWordsStore(dependencies: SavedWordsDependencies): Sav
         const termKeys = newWords.map(({ entry }) => getTermKey(entry.lang, entry.term));
         return insertWords(
           newWords.filter(
-            ({ entry }, position) =>
-              termKeys.indexOf(getTermKey(entry.lang, entry.term)) === position &&
+            ({ entry }, listIndex) =>
+              termKeys.indexOf(getTermKey(entry.lang, entry.term)) === listIndex &&
               index.findByTerm(entry.lang, entry.term).length === 0 &&
               index.findByEntry(entry).length === 0,
           ),

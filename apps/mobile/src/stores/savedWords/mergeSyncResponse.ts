@@ -1,5 +1,5 @@
-import type { WordChange } from '../../api/types';
-import type { SyncResponse, WordRecord } from './types';
+import type { SyncResponse, WordChange } from '../../api/types';
+import type { WordRecord } from './types';
 
 /** Return the records that `response` changes, given the `sentChanges` that it answers. */
 export function mergeSyncResponse(

@@ -14,16 +14,12 @@ const KNEW_IT_STEPS: Record<ReviewState, Step> = {
   known: { reviewState: 'known', intervalDays: 7 },
 };
 
-export function getReviewStep(reviewState: ReviewState, answer: ReviewAnswer): Step {
-  return answer === 'again' ? AGAIN_STEP : KNEW_IT_STEPS[reviewState];
-}
-
 /**
  * `nextReviewAt` is local noon of the due day. Only its calendar day counts, and noon stays on
  * that day when the device's time zone moves by less than 12 hours.
  */
 export function scheduleReview(reviewState: ReviewState, answer: ReviewAnswer, now: Date): Review {
-  const step = getReviewStep(reviewState, answer);
+  const step = answer === 'again' ? AGAIN_STEP : KNEW_IT_STEPS[reviewState];
   const dueDay = dayjs(now).add(step.intervalDays, 'day').startOf('day');
   return { reviewState: step.reviewState, nextReviewAt: dueDay.hour(12).toISOString() };
 }

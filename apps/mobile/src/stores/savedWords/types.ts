@@ -1,4 +1,3 @@
-import type { components } from '../../api/schema';
 import type { SyncedWord, WordEntry } from '../../api/types';
 
 export type ReviewState = SyncedWord['reviewState'];
@@ -28,9 +27,6 @@ export type NewWord = { entry: WordEntry; sourceType: SourceType } & Partial<
 >;
 
 export type WordUpdate = Partial<Review & Pick<SavedWord, 'imageId' | 'imagePath'>>;
-
-export type SyncRequest = components['schemas']['WordSyncRequest'];
-export type SyncResponse = components['schemas']['WordSyncResponse'];
 
 /** The subset of AsyncStorage that saved words need. */
 export type KeyValueStorage = {

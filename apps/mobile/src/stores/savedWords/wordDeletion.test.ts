@@ -15,7 +15,7 @@ test('hides the word at once', async () => {
   expect(await listLemmas()).toEqual([]);
 });
 
-test('Undo brings the word back for good', async () => {
+test('a commit after Undo keeps the word', async () => {
   const { store, listLemmas } = await createStoreWithDeletedWord();
 
   await store.undoDeletion();

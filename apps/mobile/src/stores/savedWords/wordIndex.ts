@@ -42,8 +42,8 @@ function getTermKeys({ lang, term, lemma }: SavedWord): Set<string> {
   return new Set([getTermKey(lang, term), getTermKey(lang, lemma)]);
 }
 
-/** Return the position of `word` in `sortedWords`, which is ordered newest first, then by id. */
-function findSortedPosition(sortedWords: readonly SavedWord[], word: SavedWord): number {
+/** Return the index of `word` in `sortedWords`, which is ordered newest first, then by id. */
+function findSortedIndex(sortedWords: readonly SavedWord[], word: SavedWord): number {
   let low = 0;
   let high = sortedWords.length;
   while (low < high) {
@@ -58,7 +58,7 @@ function findSortedPosition(sortedWords: readonly SavedWord[], word: SavedWord):
 }
 
 function insertSorted(sortedWords: SavedWord[], word: SavedWord): SavedWord[] {
-  sortedWords.splice(findSortedPosition(sortedWords, word), 0, word);
+  sortedWords.splice(findSortedIndex(sortedWords, word), 0, word);
   return sortedWords;
 }
 
@@ -72,7 +72,7 @@ export function createWordIndex(): MutableWordIndex {
     const word = wordsById.get(id);
     if (!word) return;
     wordsById.delete(id);
-    sortedWords.splice(findSortedPosition(sortedWords, word), 1);
+    sortedWords.splice(findSortedIndex(sortedWords, word), 1);
     for (const key of getTermKeys(word)) {
       const otherWords = wordsByTermKey.get(key)?.filter((other) => other !== word);
       if (otherWords?.length) wordsByTermKey.set(key, otherWords);

@@ -1,9 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { WordChange } from '../../api/types';
+import type { SyncRequest, SyncResponse, WordChange } from '../../api/types';
 import { mergeSyncResponse } from './mergeSyncResponse';
 import type { SavedWordsState } from './state';
-import type { SyncRequest, SyncResponse } from './types';
 import type { WordRepository } from './wordRepository';
 
 /** The server's limit on the changes in one request. */

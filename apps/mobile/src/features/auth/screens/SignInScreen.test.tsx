@@ -10,9 +10,9 @@ test.each([
   ['Who’s reading?', [buildProfile()]],
   ['Choose a parent PIN', [buildChildProfile()]],
 ])('signing in leads to "%s"', async (title, profiles) => {
-  const { press } = await renderApp({ isSignedIn: false, profiles });
+  const { pressControl } = await renderApp({ isSignedIn: false, profiles });
 
-  await press('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
@@ -24,9 +24,9 @@ test.each([
 ])('shows %s inline', async (error, message) => {
   const ports = createFakePorts();
   ports.browserSignIn.requestTokens.mockRejectedValue(error);
-  const { press } = await renderApp({ isSignedIn: false, ports });
+  const { pressControl } = await renderApp({ isSignedIn: false, ports });
 
-  await press('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -34,18 +34,18 @@ test.each([
 test('signs in on a second try after the browser was closed', async () => {
   const ports = createFakePorts();
   ports.browserSignIn.requestTokens.mockResolvedValueOnce(null);
-  const { press } = await renderApp({ isSignedIn: false, ports });
+  const { pressControl } = await renderApp({ isSignedIn: false, ports });
 
-  await press('Sign in');
-  await press('Sign in');
+  await pressControl('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByText('Who’s reading?')).toBeOnTheScreen();
 });
 
 test('opens the privacy page in the interface language', async () => {
-  const { press, ports } = await renderApp({ isSignedIn: false });
+  const { pressControl, ports } = await renderApp({ isSignedIn: false });
 
-  await press('Privacy', 'link');
+  await pressControl('Privacy', 'link');
 
   expect(ports.system.openWebPage).toHaveBeenCalledWith('/privacy?lang=en');
 });

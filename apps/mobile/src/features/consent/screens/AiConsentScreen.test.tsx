@@ -26,17 +26,17 @@ test('names the provider before anything is sent', async () => {
 
 test('Allow stores consent for that provider, and the request continues', async () => {
   apiMock.onPatch('/account', { aiConsentProvider: 'Example AI' }).reply(200, buildAccount());
-  const { press, outcome } = await startAiRequest();
+  const { pressControl, outcome } = await startAiRequest();
 
-  await press('Allow');
+  await pressControl('Allow');
 
   expect(await act(() => outcome)).toBe('answer');
 });
 
 test('Not now declines the request', async () => {
-  const { press, outcome } = await startAiRequest();
+  const { pressControl, outcome } = await startAiRequest();
 
-  await press('Not now');
+  await pressControl('Not now');
 
   expect(await act(() => outcome)).toBe('consent_required');
 });
@@ -51,9 +51,9 @@ test('a restart of navigation declines the request', async () => {
 
 test('stays open with the error when consent cannot be stored', async () => {
   apiMock.onPatch('/account').networkError();
-  const { press, sendRequest } = await startAiRequest();
+  const { pressControl, sendRequest } = await startAiRequest();
 
-  await press('Allow');
+  await pressControl('Allow');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(sendRequest).not.toHaveBeenCalled();

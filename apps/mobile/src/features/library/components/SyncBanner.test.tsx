@@ -19,7 +19,7 @@ async function renderAfterSyncs(syncCount) {
   return result;
 }
 
-test('stays quiet after two failures', async () => {
+test('is hidden after two failures', async () => {
   apiMock.onPost(SYNC_PATH).networkError();
 
   await renderAfterSyncs(2);
@@ -27,7 +27,7 @@ test('stays quiet after two failures', async () => {
   expect(screen.queryByText(/backed up/)).toBeNull();
 });
 
-test('speaks up after three failures', async () => {
+test('is shown after three failures', async () => {
   apiMock.onPost(SYNC_PATH).networkError();
 
   await renderAfterSyncs(3);
@@ -45,7 +45,7 @@ test('names a word that the server rejected', async () => {
   expect(screen.getByText(/couldn’t store “raie”/)).toBeVisible();
 });
 
-test('goes away when Retry succeeds', async () => {
+test('is removed when Retry succeeds', async () => {
   apiMock.onPost(SYNC_PATH).networkError();
   const { user } = await renderAfterSyncs(3);
   apiMock.onPost(SYNC_PATH).reply(200, buildSyncResponse());

@@ -6,9 +6,9 @@ import { useSavedWord, useSavedWordsState } from '../../../stores/savedWords';
 import { useSyncRetry } from '../hooks/useSyncRetry';
 
 /** Fewer failures are an ordinary bad connection, which the automatic retries cover. */
-const STUCK_FAILURE_COUNT = 3;
+const FAILURE_COUNT_THRESHOLD = 3;
 
-/** Renders nothing unless changes are stuck: rejected, or unsent after repeated failures. */
+/** Renders nothing unless changes were rejected, or are unsent after repeated failures. */
 export function SyncBanner() {
   const { t } = useTranslation(['library', 'common']);
   const { pendingChangeCount, rejectedWordIds, consecutiveSyncFailureCount } = useSavedWordsState(
@@ -16,7 +16,8 @@ export function SyncBanner() {
   );
   const rejectedWord = useSavedWord(rejectedWordIds[0]);
   const { retrySync, isRetrying } = useSyncRetry();
-  const isFailing = pendingChangeCount > 0 && consecutiveSyncFailureCount >= STUCK_FAILURE_COUNT;
+  const isFailing =
+    pendingChangeCount > 0 && consecutiveSyncFailureCount >= FAILURE_COUNT_THRESHOLD;
   if (!rejectedWord && !isFailing) return null;
 
   return (

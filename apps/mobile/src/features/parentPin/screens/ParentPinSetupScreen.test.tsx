@@ -7,8 +7,8 @@ import { PARENT_PIN, renderApp } from '../../../testing/renderApp';
 
 async function openPinSetup(parentPin?: string) {
   const app = await renderApp({ parentPin });
-  await app.press('Settings', 'tab');
-  await app.press(/Parent PIN/);
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl(/Parent PIN/);
   return app;
 }
 
@@ -22,10 +22,10 @@ test('starts over when the two entries differ', async () => {
 });
 
 test('deletes the last digit', async () => {
-  const { enterPin, press } = await openPinSetup();
+  const { enterPin, pressControl } = await openPinSetup();
 
   await enterPin('123');
-  await press('Delete the last digit');
+  await pressControl('Delete the last digit');
 
   expect(screen.getByLabelText('2 of 4 digits entered')).toBeOnTheScreen();
 });
@@ -60,9 +60,9 @@ test('disables the keys after the fifth wrong PIN', async () => {
 });
 
 test('Forgot PIN signs in with the account’s address and then takes a new PIN', async () => {
-  const { press, ports } = await openPinSetup(PARENT_PIN);
+  const { pressControl, ports } = await openPinSetup(PARENT_PIN);
 
-  await press('Forgot PIN?');
+  await pressControl('Forgot PIN?');
 
   expect(await screen.findByText('Choose a parent PIN')).toBeOnTheScreen();
   expect(ports.browserSignIn.requestTokens).toHaveBeenCalledWith({
@@ -72,10 +72,10 @@ test('Forgot PIN signs in with the account’s address and then takes a new PIN'
 });
 
 test('Forgot PIN refuses another account', async () => {
-  const { press } = await openPinSetup(PARENT_PIN);
+  const { pressControl } = await openPinSetup(PARENT_PIN);
   authMock.onGet('/account').reply(200, buildAccount({ id: 'other-account' }));
 
-  await press('Forgot PIN?');
+  await pressControl('Forgot PIN?');
 
   expect(await screen.findByText(/^That’s another account/)).toBeOnTheScreen();
 });

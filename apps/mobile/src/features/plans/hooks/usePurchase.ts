@@ -1,6 +1,7 @@
-import { onlineManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { ApiError, hasErrorCode } from '../../../api/ApiError';
+import { hasErrorCode } from '../../../api/ApiError';
+import { requireConnection } from '../../../api/connection';
 import type { Account } from '../../../api/types';
 import { usePorts, type Offer, type PurchaseResult, type RestoreResult } from '../../../ports';
 import { runWithParentPin } from '../../../stores/parentPin';
@@ -46,7 +47,7 @@ export function usePurchase(account: Account): Purchase {
   });
   const mutation = useMutation({
     mutationFn: async (operation: Operation) => {
-      if (!onlineManager.isOnline()) throw new ApiError('offline');
+      requireConnection();
       if (operation === 'resubmit' && unconfirmedToken) {
         return submitResult(account.id, { status: 'completed', purchaseToken: unconfirmedToken });
       }

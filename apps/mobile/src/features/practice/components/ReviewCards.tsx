@@ -12,18 +12,18 @@ import { CardBack, MeaningFront, WordFront } from './CardFaces';
 import { ReviewHeader } from './ReviewHeader';
 import { SwipeCard } from './SwipeCard';
 
-const MAX_WAITING_CARD_COUNT = 2;
-const WAITING_CARD_OFFSET = 12;
+const MAX_QUEUED_CARD_COUNT = 2;
+const QUEUED_CARD_OFFSET = 12;
 
 /** The edges of the cards that lie under the current one. */
-function WaitingCards({ count }: { count: number }) {
+function QueuedCards({ count }: { count: number }) {
   const { colors } = useAppTheme();
   return Array.from({ length: count }, (_, index) => {
     const depth = count - index;
-    const offset = depth * WAITING_CARD_OFFSET;
+    const offset = depth * QUEUED_CARD_OFFSET;
     const position = { top: offset, left: offset, right: offset, bottom: -offset };
-    const look = { backgroundColor: colors.surface, opacity: 1 - depth * 0.3 };
-    return <View key={depth} style={[styles.waitingCard, position, look]} />;
+    const appearance = { backgroundColor: colors.surface, opacity: 1 - depth * 0.3 };
+    return <View key={depth} style={[styles.queuedCard, position, appearance]} />;
   });
 }
 
@@ -76,7 +76,7 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
         </Text>
       )}
       <View style={styles.stack}>
-        <WaitingCards count={Math.min(words.length - answers.length - 1, MAX_WAITING_CARD_COUNT)} />
+        <QueuedCards count={Math.min(words.length - answers.length - 1, MAX_QUEUED_CARD_COUNT)} />
         <SwipeCard key={word.id} isSwipeEnabled={isRevealed} onSwipe={onAnswer}>
           {isRevealed ? (
             <CardBack word={word} />
@@ -105,8 +105,8 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, overflow: 'hidden' },
-  stack: { flex: 1, marginBottom: MAX_WAITING_CARD_COUNT * WAITING_CARD_OFFSET },
-  waitingCard: { position: 'absolute', borderRadius: radius.sheet, ...shadows.card },
+  stack: { flex: 1, marginBottom: MAX_QUEUED_CARD_COUNT * QUEUED_CARD_OFFSET },
+  queuedCard: { position: 'absolute', borderRadius: radius.sheet, ...shadows.card },
   // As high as the two-line answer buttons, so that the card keeps its size when it is revealed.
   revealButton: { minHeight: 64 },
   directionSwitch: { alignSelf: 'center' },

@@ -77,7 +77,7 @@ export function ReviewSummary({ session, onUndo, onNextSession, onRepeat }: Prop
   const hasNextSession = due > 0 && !isReadOnly;
   const hasMissedWords = missedWords.length > 0;
 
-  function formatOutlook(): string | undefined {
+  function formatDueMessage(): string | undefined {
     if (isReadOnly) return undefined;
     if (due > 0) return t('summary.moreDue', { count: due });
     return nextDueTime ? t('summary.nextDue', { day: formatFutureDay(nextDueTime) }) : undefined;
@@ -113,7 +113,7 @@ export function ReviewSummary({ session, onUndo, onNextSession, onRepeat }: Prop
           isCompact
           illustration={recalledWords.length > 0 ? 'party' : 'lightBulb'}
           title={recalledWords.length > 0 ? t('summary.title') : t('summary.titleAllMissed')}
-          message={formatOutlook()}
+          message={formatDueMessage()}
         />
       </View>
       <Card style={styles.counts}>

@@ -59,11 +59,11 @@ type Props = {
 export function SwipeCard({ answer, isSwipeEnabled = false, onSwipe, children }: Props) {
   const { colors } = useAppTheme();
   const exitDistance = useWindowDimensions().width * 1.4;
-  const restingOffset = answer ? DIRECTIONS[answer] * exitDistance : 0;
-  const offset = useSharedValue(restingOffset);
+  const targetOffset = answer ? DIRECTIONS[answer] * exitDistance : 0;
+  const offset = useSharedValue(targetOffset);
   useEffect(() => {
-    offset.set(withTiming(restingOffset, { duration: durations.long }));
-  }, [offset, restingOffset]);
+    offset.set(withTiming(targetOffset, { duration: durations.long }));
+  }, [offset, targetOffset]);
 
   async function finishDrag(distance: number): Promise<void> {
     const isAnswered =

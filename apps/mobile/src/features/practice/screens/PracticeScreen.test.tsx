@@ -25,12 +25,9 @@ const LEEK = { lemma: 'poireau', translation: 'leek', sceneId: 'scene-1' };
 
 async function renderPractice(words, options) {
   await storeSavedWords(PROFILE_SCOPE, words);
-  const { user } = renderScreen(<PracticeScreen />, options);
+  const { user, pressButton } = renderScreen(<PracticeScreen />, options);
   await screen.findByRole('button', { name: 'Show answer' });
 
-  async function pressButton(name) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
   async function answerCard(name) {
     await pressButton('Show answer');
     await pressButton(name);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import {
   buildChildProfile,
   buildProAccount,
@@ -15,83 +15,77 @@ const JONAS = buildProfile({ id: 'jonas-id', name: 'Jonas' });
 
 async function fillNewProfile(name) {
   const app = await renderApp({ account: buildProAccount(), activeProfile: null });
-  await app.press('Add profile');
+  await app.pressControl('Add profile');
   await app.user.paste(screen.getByLabelText('Name'), name);
   return app;
 }
 
 async function openProfileForm(profile) {
   const app = await renderApp({ profiles: [JONAS, profile], activeProfile: null });
-  await app.press('Edit profiles');
-  await app.press(`Edit ${profile.name}`);
+  await app.pressControl('Edit profiles');
+  await app.pressControl(`Edit ${profile.name}`);
   return app;
-}
-
-function listCreatedProfiles() {
-  return apiMock.history.post
-    .filter(({ url }) => url === '/profiles')
-    .map(({ data }) => JSON.parse(data));
 }
 
 test('creates a profile from the chosen values', async () => {
   apiMock.onPost('/profiles').reply(201, JONAS);
-  const { press } = await fillNewProfile(' Jonas ');
+  const { pressControl } = await fillNewProfile(' Jonas ');
 
-  await press('Svenska', 'radio');
-  await press('C1', 'radio');
-  await press('Save profile');
+  await pressControl('Svenska', 'radio');
+  await pressControl('C1', 'radio');
+  await pressControl('Save profile');
 
   expect(await screen.findByRole('button', { name: /^Jonas,/ })).toBeOnTheScreen();
-  expect(listCreatedProfiles()).toEqual([
+  expect(listPostedBodies('/profiles')).toEqual([
     { name: 'Jonas', ageBand: 'adult', readingLang: 'sv', explainLang: 'en', level: 'C1' },
   ]);
 });
 
 test('names the rule for a blank name', async () => {
-  const { press } = await fillNewProfile('   ');
+  const { pressControl } = await fillNewProfile('   ');
 
-  await press('Save profile');
+  await pressControl('Save profile');
 
   expect(await screen.findByText('Enter a name of 1 to 30 characters.')).toBeOnTheScreen();
 });
 
 test('keeps the draft when saving fails', async () => {
   apiMock.onPost('/profiles').networkError();
-  const { press } = await fillNewProfile('Jonas');
+  const { pressControl } = await fillNewProfile('Jonas');
 
-  await press('Save profile');
+  await pressControl('Save profile');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jonas');
 });
 
 test('asks before discarding a draft', async () => {
-  const { press } = await fillNewProfile('Jonas');
+  const { pressControl } = await fillNewProfile('Jonas');
 
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(await screen.findByText('Who’s reading?')).toBeOnTheScreen();
 });
 
 test('does not save a child profile when no PIN is chosen', async () => {
-  const { press } = await fillNewProfile('Deniz');
-  await press('6–9', 'radio');
-  await press('Save profile');
+  const { pressControl } = await fillNewProfile('Deniz');
+  await pressControl('6–9', 'radio');
+  await pressControl('Save profile');
   await screen.findByText('Choose a parent PIN');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Deniz');
-  expect(listCreatedProfiles()).toEqual([]);
+  expect(listPostedBodies('/profiles')).toEqual([]);
 });
 
 test('saves a child profile once a PIN is chosen', async () => {
   apiMock.onPost('/profiles').reply(201, buildChildProfile());
-  const { press, enterPin } = await fillNewProfile('Deniz');
-  await press('6–9', 'radio');
+  const { pressControl, enterPin } = await fillNewProfile('Deniz');
+  await pressControl('6–9', 'radio');
 
-  await press('Save profile');
+  await pressControl('Save profile');
   await enterPin();
   await enterPin();
 
@@ -99,14 +93,14 @@ test('saves a child profile once a PIN is chosen', async () => {
 });
 
 test('shows a first profile that was created although its response was lost', async () => {
-  const { user, press, server } = await renderApp({ profiles: [] });
+  const { user, pressControl, server } = await renderApp({ profiles: [] });
   apiMock.onPost('/profiles').reply(() => {
     server.profiles = [JONAS];
     return [504];
   });
   await user.paste(await screen.findByLabelText('Name'), 'Jonas');
 
-  await press('Save profile');
+  await pressControl('Save profile');
 
   expect(await screen.findByRole('button', { name: /^Jonas,/ })).toBeOnTheScreen();
 });
@@ -121,11 +115,11 @@ test('a read-only profile can be deleted but not saved', async () => {
 test('deleting a profile erases its saved words', async () => {
   await storeSavedWords(PROFILE_SCOPE, [{}]);
   apiMock.onDelete(`/profiles/${PROFILE_ID}`).reply(204);
-  const { press, server } = await openProfileForm(buildProfile());
+  const { pressControl, server } = await openProfileForm(buildProfile());
   server.profiles = [JONAS];
 
-  await press('Delete profile');
-  await press('Delete');
+  await pressControl('Delete profile');
+  await pressControl('Delete');
 
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
   expect(await readWordRecords()).toEqual([]);
@@ -134,10 +128,10 @@ test('deleting a profile erases its saved words', async () => {
 test('a failed deletion keeps the saved words', async () => {
   await storeSavedWords(PROFILE_SCOPE, [{}]);
   apiMock.onDelete(`/profiles/${PROFILE_ID}`).networkError();
-  const { press } = await openProfileForm(buildProfile());
+  const { pressControl } = await openProfileForm(buildProfile());
 
-  await press('Delete profile');
-  await press('Delete');
+  await pressControl('Delete profile');
+  await pressControl('Delete');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(await readWordRecords()).toHaveLength(1);

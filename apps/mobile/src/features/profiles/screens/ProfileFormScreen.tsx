@@ -113,13 +113,9 @@ export function ProfileFormScreen() {
           title={t('delete.title', { name: profileToDelete.name })}
           message={t('delete.message')}
           confirmLabel={t('common:actions.delete')}
-          isLoading={deletion.isPending}
-          error={deletion.error}
+          mutation={deletion}
           onConfirm={() => deletion.mutate(profileToDelete.id)}
-          onClose={() => {
-            deletion.reset();
-            setProfileToDelete(undefined);
-          }}
+          onClose={() => setProfileToDelete(undefined)}
         />
       )}
     </Screen>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { storeCacheRecord } from '../../../stores/lookups';
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildWordEntry, PROFILE_ID, PROFILE_SCOPE } from '../../../testing/factories';
-import { buildCacheRecord, listPostedBodies, readCacheRecords } from '../../../testing/lookups';
+import { buildCacheRecord, readCacheRecords } from '../../../testing/lookups';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ReportScreen } from './ReportScreen';
 

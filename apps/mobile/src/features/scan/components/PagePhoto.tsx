@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ResumableZoom, useTransformationState } from 'react-native-zoom-toolkit';
 
+import type { Point, Size } from '../../../geometry';
 import type { Photo } from '../../../ports';
 import type { PageToken } from '../../../text/types';
 import { spacing } from '../../../theme';
-import { findNearestToken, type Point, type Size } from '../hitTesting';
+import { findNearestToken } from '../hitTesting';
 import type { PageViewProps } from './pageViewProps';
 import { WordBoxes } from './WordBoxes';
 

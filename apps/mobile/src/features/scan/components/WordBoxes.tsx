@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Size } from '../../../geometry';
 import type { PageToken } from '../../../text/types';
 import { durations, useAppTheme } from '../../../theme';
 import { buildHighlightPath, buildUnderlinePath } from '../boxPaths';
-import type { Size } from '../hitTesting';
 
 type Props = {
   /** In pixels. */

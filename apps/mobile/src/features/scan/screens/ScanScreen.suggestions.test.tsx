@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildProfile, PROFILE_SCOPE } from '../../../testing/factories';
 import { storeSavedWords } from '../../../testing/words';
 import { renderScan } from '../testing/renderScan';
@@ -16,17 +16,13 @@ async function requestSuggestions(options = {}) {
   return result;
 }
 
-function getRequests() {
-  return apiMock.history.post.map(({ data }) => JSON.parse(data));
-}
-
 test('sends the page’s text and language', async () => {
   apiMock.onPost('/suggest').reply(200, { suggestions: SUGGESTIONS });
 
   await requestSuggestions();
 
   await screen.findByRole('button', { name: /skate/ });
-  expect(getRequests()).toMatchObject([
+  expect(listPostedBodies('/suggest')).toMatchObject([
     { text: 'Raie au beurre 19\nSoupe à l’oignon 8', lang: 'fr' },
   ]);
 });
@@ -71,7 +67,7 @@ test('showing the suggestions again sends no second request', async () => {
   await user.press(screen.getByRole('button', { name: 'Show suggestions' }));
 
   expect(screen.getByRole('button', { name: /skate/ })).toBeVisible();
-  expect(getRequests()).toHaveLength(1);
+  expect(listPostedBodies('/suggest')).toHaveLength(1);
 });
 
 test('a retry reuses the request id', async () => {
@@ -82,7 +78,7 @@ test('a retry reuses the request id', async () => {
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
   await screen.findByRole('button', { name: /skate/ });
-  const [firstRequest, secondRequest] = getRequests();
+  const [firstRequest, secondRequest] = listPostedBodies('/suggest');
   expect(secondRequest.requestId).toBe(firstRequest.requestId);
 });
 

@@ -30,7 +30,7 @@ async function isPhotoStored() {
   return (await ports.files.resolveUri(getScenePhotoPath(PROFILE_SCOPE, SCENE_ID))) !== null;
 }
 
-async function loseResponse() {
+async function simulateLostResponse() {
   apiMock.onPost('/scenes/analyse').timeoutOnce();
   await expect(runAnalysis()).rejects.toMatchObject({ code: 'timeout' });
 }
@@ -94,7 +94,7 @@ describe('analyseScene', () => {
   });
 
   test('does not send the photo again when the lost request succeeded', async () => {
-    await loseResponse();
+    await simulateLostResponse();
     apiMock.onGet(SCENE_PATH).reply(200, buildScene());
 
     await runAnalysis();
@@ -103,7 +103,7 @@ describe('analyseScene', () => {
   });
 
   test('keeps the photo when a retry is refused while the first request may still run', async () => {
-    await loseResponse();
+    await simulateLostResponse();
     apiMock.onGet(SCENE_PATH).reply(404, { code: 'not_found' });
     apiMock.onPost('/scenes/analyse').reply(429, { code: 'throttled' });
 
@@ -115,7 +115,7 @@ describe('analyseScene', () => {
 
 describe('reconcilePhoto', () => {
   test('keeps the photo while the server can still create its scene', async () => {
-    await loseResponse();
+    await simulateLostResponse();
     apiMock.onGet(SCENE_PATH).reply(404, { code: 'not_found' });
 
     await runReconciliation();
@@ -129,7 +129,7 @@ describe('reconcilePhoto', () => {
     ['keeps it when the server fails', 503, { code: 'service_unavailable' }, true],
     ['keeps it when a proxy answers 404', 404, 'Not Found', true],
   ])('for an expired photo, %s', async (_, status, body, expected) => {
-    await loseResponse();
+    await simulateLostResponse();
     advancePastExpiry();
     apiMock.onGet(SCENE_PATH).reply(status, body);
 

@@ -1,7 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import { sendAiRequest } from '../../../api/aiRequest';
-import { ApiError, hasErrorCode, type ApiErrorCode } from '../../../api/ApiError';
+import { hasErrorCode, type ApiErrorCode } from '../../../api/ApiError';
+import { requireConnection } from '../../../api/connection';
 import { cacheScene, fetchScene, postSceneAnalysis } from '../../../api/scenes';
 import type { Scene } from '../../../api/types';
 import type { Ports } from '../../../ports';
@@ -76,7 +75,7 @@ async function requestScene(request: AnalysisRequest): Promise<Scene> {
  * outcome is unknown the photo stays, and a retry or `reconcilePhoto` resolves it.
  */
 export async function analyseScene(request: AnalysisRequest): Promise<void> {
-  if (!onlineManager.isOnline()) throw new ApiError('offline');
+  requireConnection();
   runningSceneIds.add(request.sceneId);
   try {
     await cacheScene(request.scope, await requestScene(request));

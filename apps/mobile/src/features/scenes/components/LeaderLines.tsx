@@ -4,10 +4,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { durations, useAppTheme } from '../../../theme';
-import { getCenter, type PlacedChip } from '../layout/computeStageLayout';
+import { getCenter, type PositionedChip } from '../layout/computeStageLayout';
 
 /** Connects each chip that had to move off its object to that object. */
-export function LeaderLines({ chips }: { chips: PlacedChip[] }) {
+export function LeaderLines({ chips }: { chips: PositionedChip[] }) {
   const { colors } = useAppTheme();
   return (
     <Animated.View

@@ -11,15 +11,15 @@ import Animated, {
 
 import type { SceneObject } from '../../../api/types';
 import { Icon, Text, Touchable } from '../../../components';
+import type { Point, Size } from '../../../geometry';
 import { durations, radius, shadows, spacing, useAppTheme } from '../../../theme';
-import type { Point, Size } from '../layout/placeChips';
 
 type Props = {
   object: SceneObject;
   index: number;
   isSaved: boolean;
   maxWidth: number;
-  /** The chip is invisible until it has been measured and placed. */
+  /** The chip is invisible until it has been measured and positioned. */
   position: Point | undefined;
   onMeasure: (size: Size) => void;
   onPress: () => void;
@@ -34,11 +34,11 @@ export function ObjectChip(props: Props) {
   const { object, index, isSaved, maxWidth, position, onMeasure, onPress } = props;
   const { t } = useTranslation('scenes');
   const { colors } = useAppTheme();
-  const isPlaced = position !== undefined;
+  const isPositioned = position !== undefined;
   const progress = useSharedValue(0);
   useEffect(() => {
-    if (isPlaced) progress.set(withDelay(index * STAGGER_MS, withTiming(1, POP_TIMING)));
-  }, [index, isPlaced, progress]);
+    if (isPositioned) progress.set(withDelay(index * STAGGER_MS, withTiming(1, POP_TIMING)));
+  }, [index, isPositioned, progress]);
   const popIn = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get(), 1),
     transform: [{ scale: 0.6 + 0.4 * progress.get() }],

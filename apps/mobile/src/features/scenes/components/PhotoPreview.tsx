@@ -28,7 +28,7 @@ type Props = { photo: Photo; onClose: () => void };
 export function PhotoPreview({ photo, onClose }: Props) {
   const { t } = useTranslation(['scenes', 'common']);
   const [language, setLanguage] = useWordLanguage();
-  const { analyse, isPending, error } = useSceneAnalysis(photo, onClose);
+  const { startAnalysis, isPending, error } = useSceneAnalysis(photo, onClose);
   const { nextStep } = useErrorMessage(error);
   const isUnusable = hasErrorCode(error, 'content_refused', 'invalid_input', 'request_too_large');
   const canAnalyse = !error || nextStep !== null;
@@ -81,7 +81,9 @@ export function PhotoPreview({ photo, onClose }: Props) {
                 variant={canAnalyse ? 'tonal' : 'primary'}
                 onPress={onClose}
               />
-              {canAnalyse && <Button label={analyseLabel} onPress={() => analyse(language)} />}
+              {canAnalyse && (
+                <Button label={analyseLabel} onPress={() => startAnalysis(language)} />
+              )}
             </ButtonRow>
           </View>
         </>

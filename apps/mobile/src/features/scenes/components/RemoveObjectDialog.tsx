@@ -17,7 +17,7 @@ type Props = {
 export function RemoveObjectDialog({ sceneId, object, isVisible, onClose, onRemoved }: Props) {
   const { t } = useTranslation('scenes');
   const scope = useProfileScope();
-  const { mutate, reset, error, isPending } = useMutation({
+  const removal = useMutation({
     mutationFn: () => updateScene(scope, sceneId, { removedObjectIds: [object.id] }),
     onSuccess() {
       onClose();
@@ -32,13 +32,9 @@ export function RemoveObjectDialog({ sceneId, object, isVisible, onClose, onRemo
       message={t('remove.message')}
       confirmLabel={t('remove.confirm')}
       isDestructive
-      isLoading={isPending}
-      error={error}
-      onConfirm={mutate}
-      onClose={() => {
-        reset();
-        onClose();
-      }}
+      mutation={removal}
+      onConfirm={removal.mutate}
+      onClose={onClose}
     />
   );
 }

@@ -14,7 +14,7 @@ import { analyseScene, isAnalysisRunning } from '../analysis/analyseScene';
 
 type SceneAnalysis = {
   /** Start the analysis, or retry it. */
-  analyse: (lang: Language) => void;
+  startAnalysis: (lang: Language) => void;
   isPending: boolean;
   error: unknown;
 };
@@ -45,7 +45,7 @@ export function useSceneAnalysis(photo: Photo, onDone: () => void): SceneAnalysi
     if (scene) presentScene(scene);
   }, [scene]);
 
-  function analyse(lang: Language): void {
+  function startAnalysis(lang: Language): void {
     if (isAnalysisRunning(attempt.sceneId)) return;
     // The server refuses a request id that is reused with another language.
     const sceneId = attempt.lang && attempt.lang !== lang ? randomUUID() : attempt.sceneId;
@@ -53,5 +53,5 @@ export function useSceneAnalysis(photo: Photo, onDone: () => void): SceneAnalysi
     mutate({ ports, scope, sceneId, lang, photoUri: photo.uri });
   }
 
-  return { analyse, isPending: isPending || isSuccess, error };
+  return { startAnalysis, isPending: isPending || isSuccess, error };
 }

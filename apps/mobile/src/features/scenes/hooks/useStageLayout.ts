@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 import type { SceneObject } from '../../../api/types';
 import { useTopInset } from '../../../components';
+import type { Size } from '../../../geometry';
 import { computeStageLayout, type StageLayout } from '../layout/computeStageLayout';
-import type { Size } from '../layout/placeChips';
 
 type StageMeasurements = {
   /** Null until the photo and every chip have been measured. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { computeStageLayout, getCenter, PANEL_OVERLAP } from './computeStageLayout';
-import { hasOverlap } from './placeChips';
+import { hasOverlap } from './positionChips';
 
 const PHONE = { windowSize: { width: 390, height: 844 }, topInset: 55 };
 const SMALL_PHONE = { windowSize: { width: 320, height: 568 }, topInset: 28 };

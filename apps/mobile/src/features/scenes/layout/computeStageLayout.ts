@@ -1,7 +1,8 @@
 // The stage is the top of the Scene screen: the photo, under the header buttons and the panel.
+import { clamp, type Point, type Rect, type Size } from '../../../geometry';
 import type { Box } from '../../../text/types';
 import { radius, sizes, spacing } from '../../../theme/tokens';
-import { clamp, hasOverlap, placeChips, type Point, type Rect, type Size } from './placeChips';
+import { hasOverlap, positionChips } from './positionChips';
 
 export type StageInput = {
   windowSize: Size;
@@ -12,13 +13,13 @@ export type StageInput = {
   chips: { size: Size; box: Box }[];
 };
 
-export type PlacedChip = {
+export type PositionedChip = {
   rect: Rect;
   /** The object's centre when the chip had to move off the object, else null. */
   leaderTarget: Point | null;
 };
 
-export type StageLayout = { height: number; photo: Rect; chips: PlacedChip[] };
+export type StageLayout = { height: number; photo: Rect; chips: PositionedChip[] };
 
 /** How far the panel's rounded top covers the stage. */
 export const PANEL_OVERLAP = radius.sheet;
@@ -60,7 +61,7 @@ function getChipBounds({ windowSize, topInset }: StageInput, photo: Rect): Rect 
   return { x, y, width: windowSize.width - 2 * x, height: bottom - y };
 }
 
-function projectBox(box: Box, photo: Rect): Rect {
+function convertBoxToRect(box: Box, photo: Rect): Rect {
   return {
     x: photo.x + box.x * photo.width,
     y: photo.y + box.y * photo.height,
@@ -73,28 +74,31 @@ export function getCenter({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-function placeChipsOnPhoto(input: StageInput, photo: Rect): PlacedChip[] | null {
+function positionChipsOnPhoto(input: StageInput, photo: Rect): PositionedChip[] | null {
   // Small objects choose first, because a large one leaves its chip room to move.
   const requests = input.chips
     .map(({ size, box }, index) => {
-      const objectRect = projectBox(box, photo);
+      const objectRect = convertBoxToRect(box, photo);
       return { index, size, objectRect, anchor: getCenter(objectRect), area: box.w * box.h };
     })
     .sort((left, right) => left.area - right.area);
-  const slots = placeChips(requests, getChipBounds(input, photo), getHeaderButtonRects(input));
+  const slots = positionChips(requests, getChipBounds(input, photo), getHeaderButtonRects(input));
   if (!slots) return null;
 
-  const placedChips: PlacedChip[] = [];
-  requests.forEach(({ index, objectRect, anchor }, position) => {
-    const rect = slots[position] as Rect;
+  const positionedChips: PositionedChip[] = [];
+  requests.forEach(({ index, objectRect, anchor }, slotIndex) => {
+    const rect = slots[slotIndex] as Rect;
     const centerLine = { ...rect, y: getCenter(rect).y, height: 1 };
-    placedChips[index] = { rect, leaderTarget: hasOverlap(centerLine, objectRect) ? null : anchor };
+    positionedChips[index] = {
+      rect,
+      leaderTarget: hasOverlap(centerLine, objectRect) ? null : anchor,
+    };
   });
-  return placedChips;
+  return positionedChips;
 }
 
 /**
- * Fit the whole photo on the stage and place a chip for each object, in the order of `input.chips`.
+ * Fit the whole photo on the stage and position a chip for each object, in the order of `input.chips`.
  * When the chips need more room than that, the photo is enlarged until they fit.
  */
 export function computeStageLayout(input: StageInput): StageLayout {
@@ -109,7 +113,7 @@ export function computeStageLayout(input: StageInput): StageLayout {
   let photoHeight = Math.min(windowSize.width / aspectRatio, windowSize.height * MAX_STAGE_RATIO);
   for (;;) {
     const photo = getPhotoRect(input, photoHeight);
-    const chips = placeChipsOnPhoto({ ...input, chips: fittingChips }, photo);
+    const chips = positionChipsOnPhoto({ ...input, chips: fittingChips }, photo);
     if (chips) return { height: photo.y + photo.height, photo, chips };
     photoHeight *= ZOOM_STEP;
   }

@@ -11,12 +11,10 @@ import { SceneCaptureScreen } from './SceneCaptureScreen';
 async function takePhoto(options?) {
   mockScenes([]);
   const result = renderScreen(<SceneCaptureScreen />, options);
-  async function pressButton(name) {
-    await result.user.press(await screen.findByRole('button', { name, disabled: false }));
-  }
-  await pressButton('Take photo');
+
+  await result.pressButton('Take photo');
   await screen.findByRole('button', { name: 'Analyse' });
-  return { ...result, pressButton };
+  return result;
 }
 
 function listSentValues(name) {

@@ -1,34 +1,18 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../../api/ApiError';
-import {
-  ErrorState,
-  LanguageChip,
-  ProfileButton,
-  Screen,
-  ScreenTitle,
-  showErrorSnackbar,
-} from '../../../components';
-import { PhotoCapture } from '../../../components/camera';
-import { usePorts, type Photo } from '../../../ports';
+import { ErrorState, ProfileButton, Screen, ScreenTitle } from '../../../components';
+import { PhotoCapture, useTemporaryPhoto } from '../../../components/camera';
 import { useActiveProfile } from '../../../stores/activeProfile';
-import { useWordLanguage } from '../../../stores/wordLanguage';
 import { PhotoPreview } from '../components/PhotoPreview';
 
 const READ_ONLY_ERROR = new ApiError('profile_read_only');
 
 export function SceneCaptureScreen() {
   const { t } = useTranslation(['scenes', 'common']);
-  const { photos } = usePorts();
   const { isReadOnly } = useActiveProfile();
-  const [language, setLanguage] = useWordLanguage();
-  const [photo, setPhoto] = useState<Photo | null>(null);
+  const [photo, setPhoto] = useTemporaryPhoto();
   const title = t('common:tabs.scene');
-
-  useEffect(() => {
-    if (photo) return () => void photos.discard(photo.uri).catch(showErrorSnackbar);
-  }, [photo, photos]);
 
   if (photo) return <PhotoPreview photo={photo} onClose={() => setPhoto(null)} />;
   if (isReadOnly) {
@@ -46,12 +30,6 @@ export function SceneCaptureScreen() {
         title: t('capture.permissionTitle'),
         message: t('capture.permissionMessage'),
       }}
-      toolbar={
-        <>
-          <LanguageChip variant="overlay" value={language} onChange={setLanguage} />
-          <ProfileButton />
-        </>
-      }
       onPhoto={setPhoto}
     />
   );

@@ -18,10 +18,8 @@ async function renderScene({ scene = SCENE, hasPhoto = true, ...options } = {}) 
   mockScenes([scene]);
   const result = renderScreen(<SceneScreen />, { params, ports, ...options });
   await screen.findByRole('heading', { name: scene.title });
-  async function pressButton(name) {
-    await result.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...result, pressButton };
+
+  return result;
 }
 
 test('a chip opens its word with the entry of the analysis', async () => {

@@ -69,8 +69,7 @@ export function AccountSettings() {
         title={t('deletion.title')}
         message={t('deletion.message')}
         confirmLabel={t('deletion.confirm')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        mutation={deletion}
         onConfirm={deletion.mutate}
         onClose={closeDialog}
       >

@@ -14,7 +14,7 @@ const SIGN_IN = { name: 'Sign in' };
 async function openSettings(words = [{}]) {
   await storeSavedWords(PROFILE_SCOPE, words);
   const app = await renderApp({ parentPin: PARENT_PIN });
-  await app.press('Settings', 'tab');
+  await app.pressControl('Settings', 'tab');
   return app;
 }
 
@@ -26,18 +26,18 @@ async function changeWordOffline() {
 afterEach(() => act(() => setInterfaceLanguage('en')));
 
 test('switches the interface language at once', async () => {
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
 
-  await press(/Interface language/);
-  await press('Svenska', 'radio');
+  await pressControl(/Interface language/);
+  await pressControl('Svenska', 'radio');
 
   expect(await screen.findByRole('heading', { name: 'Inställningar' })).toBeOnTheScreen();
 });
 
 test('shares the saved words', async () => {
-  const { press, ports } = await openSettings();
+  const { pressControl, ports } = await openSettings();
 
-  await press(/Export words/);
+  await pressControl(/Export words/);
 
   expect(ports.sharing.shareTextFile).toHaveBeenCalledWith(
     expect.objectContaining({ content: expect.stringContaining('mijoter') }),
@@ -45,9 +45,9 @@ test('shares the saved words', async () => {
 });
 
 test('says when there are no words to export', async () => {
-  const { press } = await openSettings([]);
+  const { pressControl } = await openSettings([]);
 
-  await press(/Export words/);
+  await pressControl(/Export words/);
 
   expect(await screen.findByText('Save a word first, then export it.')).toBeOnTheScreen();
 });
@@ -56,41 +56,41 @@ test('withdraws AI consent', async () => {
   apiMock
     .onPatch('/account', { aiConsentProvider: null })
     .reply(200, buildAccount({ hasAiConsent: false }));
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
 
-  await press(/What is sent to the AI/);
-  await press('Withdraw permission');
+  await pressControl(/What is sent to the AI/);
+  await pressControl('Withdraw permission');
 
   expect(await screen.findByText('Nothing is being sent')).toBeOnTheScreen();
 });
 
 test('signing out keeps the saved words on the phone', async () => {
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
 
-  await press(/Sign out/);
-  await press('Sign out');
+  await pressControl(/Sign out/);
+  await pressControl('Sign out');
 
   expect(await screen.findByRole('button', SIGN_IN)).toBeOnTheScreen();
   expect(await readWordRecords()).toHaveLength(1);
 });
 
 test('signing out warns of a change that cannot be synced', async () => {
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
   await changeWordOffline();
 
-  await press(/Sign out/);
-  await press('Sign out');
+  await pressControl(/Sign out/);
+  await pressControl('Sign out');
 
   expect(await screen.findByText('1 change hasn’t synced')).toBeOnTheScreen();
 });
 
 test('signing out anyway keeps the unsent change', async () => {
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
   await changeWordOffline();
 
-  await press(/Sign out/);
-  await press('Sign out');
-  await press('Sign out anyway');
+  await pressControl(/Sign out/);
+  await pressControl('Sign out');
+  await pressControl('Sign out anyway');
 
   expect(await screen.findByRole('button', SIGN_IN)).toBeOnTheScreen();
   expect(await readWordRecords()).toMatchObject([{ isDirty: true }]);
@@ -98,10 +98,10 @@ test('signing out anyway keeps the unsent change', async () => {
 
 test('deleting the account erases its records, files and PIN', async () => {
   apiMock.onDelete('/account').reply(204);
-  const { press, ports } = await openSettings();
+  const { pressControl, ports } = await openSettings();
 
-  await press(/Delete account/);
-  await press('Delete forever');
+  await pressControl(/Delete account/);
+  await pressControl('Delete forever');
 
   await waitFor(async () => expect(await ports.secureStorage.getItem(PARENT_PIN_KEY)).toBeNull());
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -110,10 +110,10 @@ test('deleting the account erases its records, files and PIN', async () => {
 
 test('a failed deletion shows the error and erases nothing', async () => {
   apiMock.onDelete('/account').networkError();
-  const { press } = await openSettings();
+  const { pressControl } = await openSettings();
 
-  await press(/Delete account/);
-  await press('Delete forever');
+  await pressControl(/Delete account/);
+  await pressControl('Delete forever');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(await readWordRecords()).toHaveLength(1);

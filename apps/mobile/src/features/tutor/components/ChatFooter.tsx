@@ -25,7 +25,7 @@ export function ChatFooter({ scene, pendingReply, creation, onSend }: Props) {
   const { isReadOnly } = useActiveProfile();
   const isOnline = useIsOnline();
   const resetsAt = useAccount().data?.resetsAt;
-  const isQuotaSpent = useRemainingQuota('turns') === 0;
+  const isQuotaExhausted = useRemainingQuota('turns') === 0;
   const [draft, setDraft] = useDraft(scene.id);
   const { reply, isSending, error, retryReply, discardReply } = pendingReply;
   const isWaiting = isSending || creation.runningRequestId !== undefined;
@@ -44,7 +44,7 @@ export function ChatFooter({ scene, pendingReply, creation, onSend }: Props) {
       const actions = [{ label: t('common:actions.retry'), onPress: retryReply }, editAction];
       return <Banner icon="alert-circle-outline" title={t('reply.notSent')} actions={actions} />;
     }
-    if (isQuotaSpent) {
+    if (isQuotaExhausted) {
       return <ErrorBanner error={new ApiError('quota_exceeded', { quota: 'turns', resetsAt })} />;
     }
     if (creation.error) {
@@ -60,7 +60,7 @@ export function ChatFooter({ scene, pendingReply, creation, onSend }: Props) {
       <ReplyField
         language={scene.lang}
         value={draft}
-        isDisabled={isReadOnly || isQuotaSpent}
+        isDisabled={isReadOnly || isQuotaExhausted}
         canSend={!isWaiting && !reply}
         onChange={setDraft}
         onSend={(text) => {

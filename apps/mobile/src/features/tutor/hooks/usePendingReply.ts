@@ -35,7 +35,7 @@ async function clearReply(scope: ProfileScope, sceneId: string): Promise<void> {
   useAttempts.setState({ [sceneId]: undefined });
 }
 
-async function deliverReply(scope: ProfileScope, sceneId: string, reply: Reply): Promise<void> {
+async function sendPendingReply(scope: ProfileScope, sceneId: string, reply: Reply): Promise<void> {
   if (useAttempts.getState()[sceneId]?.isSending) return;
   useAttempts.setState({ [sceneId]: { reply, isSending: true } });
   await storeReply(scope, sceneId, reply);
@@ -65,8 +65,8 @@ export function usePendingReply({ id, sceneId, messages }: Conversation): Pendin
   return {
     ...(!isDelivered && { ...attempt, reply }),
     sendReply: (text) =>
-      void deliverReply(scope, sceneId, { requestId: randomUUID(), conversationId: id, text }),
-    retryReply: () => reply && void deliverReply(scope, sceneId, reply),
+      void sendPendingReply(scope, sceneId, { requestId: randomUUID(), conversationId: id, text }),
+    retryReply: () => reply && void sendPendingReply(scope, sceneId, reply),
     discardReply: () => void clearReply(scope, sceneId),
   };
 }

@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildScene } from '../../../testing/scenes';
 import {
   buildConversation,
   buildMessage,
   buildTurn,
-  listSentRequests,
   mockConversation,
   renderChat,
 } from '../testing/renderChat';
 
+const CONVERSATIONS_PATH = '/scenes/scene-1/conversations';
 const usedObjectIds = buildScene().objects.map(({ id }) => id);
 const COMPLETED_CONVERSATION = buildConversation([buildTurn('reply-1')], { usedObjectIds });
 
@@ -69,14 +69,14 @@ test('removes the recap when the reader keeps talking', async () => {
 });
 
 test('retries a failed new situation under the same request id', async () => {
-  apiMock.onPost('/scenes/scene-1/conversations').timeout();
+  apiMock.onPost(CONVERSATIONS_PATH).timeout();
   const { user } = await renderChat({ conversation: COMPLETED_CONVERSATION });
   await user.press(await screen.findByRole('button', { name: 'New situation' }));
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
-  await waitFor(() => expect(listSentRequests()).toHaveLength(2));
-  expect(listSentRequests()[1]).toEqual(listSentRequests()[0]);
+  await waitFor(() => expect(listPostedBodies(CONVERSATIONS_PATH)).toHaveLength(2));
+  expect(listPostedBodies(CONVERSATIONS_PATH)[1]).toEqual(listPostedBodies(CONVERSATIONS_PATH)[0]);
 });
 
 test('opens a closed conversation without a reply field', async () => {

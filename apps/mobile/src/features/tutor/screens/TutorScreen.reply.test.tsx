@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, holdPostResponse, listPostedBodies } from '../../../testing/apiMock';
 import { buildAccount, buildProfile } from '../../../testing/factories';
 import { emitPartialText } from '../../../testing/fakeWebSocket';
 import {
   buildConversation,
   buildTurn,
-  listSentRequests,
   MESSAGES_PATH,
   mockConversation,
   mockTurn,
@@ -15,12 +14,8 @@ import {
 
 const REPLY = 'Tu peux allumer le lampe ?';
 
-function holdTurn() {
-  apiMock.onPost(MESSAGES_PATH).reply(() => new Promise(() => {}));
-}
-
 test('shows a sent reply at once, with a typing indicator', async () => {
-  holdTurn();
+  holdPostResponse(MESSAGES_PATH);
   const { sendReply } = await renderChat();
 
   await sendReply(REPLY);
@@ -30,11 +25,11 @@ test('shows a sent reply at once, with a typing indicator', async () => {
 });
 
 test("shows the tutor's text while it is being written", async () => {
-  holdTurn();
+  holdPostResponse(MESSAGES_PATH);
   const { sendReply } = await renderChat();
   await sendReply(REPLY);
 
-  await emitPartialText(listSentRequests()[0].requestId, 'Voilà ! Où');
+  await emitPartialText(listPostedBodies(MESSAGES_PATH)[0].requestId, 'Voilà ! Où');
 
   expect(screen.getByText('Voilà ! Où')).toBeOnTheScreen();
 });
@@ -65,8 +60,8 @@ test('retries a failed reply under the same request id', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
-  await waitFor(() => expect(listSentRequests()).toHaveLength(2));
-  expect(listSentRequests()[1]).toEqual(listSentRequests()[0]);
+  await waitFor(() => expect(listPostedBodies(MESSAGES_PATH)).toHaveLength(2));
+  expect(listPostedBodies(MESSAGES_PATH)[1]).toEqual(listPostedBodies(MESSAGES_PATH)[0]);
 });
 
 test('returns a failed reply to the field for editing', async () => {
@@ -98,7 +93,7 @@ test('does not send a blank reply', async () => {
 
   await sendReply('  \n ');
 
-  expect(listSentRequests()).toEqual([]);
+  expect(listPostedBodies(MESSAGES_PATH)).toEqual([]);
 });
 
 test('names the limit of a reply that is too long', async () => {
@@ -107,7 +102,7 @@ test('names the limit of a reply that is too long', async () => {
   await sendReply('a'.repeat(501));
 
   expect(screen.getByText('Use at most 500 characters. This has 501.')).toBeOnTheScreen();
-  expect(listSentRequests()).toEqual([]);
+  expect(listPostedBodies(MESSAGES_PATH)).toEqual([]);
 });
 
 test('disables the field and links to Plans when no turns are left', async () => {

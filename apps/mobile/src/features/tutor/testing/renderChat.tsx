@@ -60,10 +60,6 @@ export function mockTurn() {
   });
 }
 
-export function listSentRequests(): { requestId: string; text?: string }[] {
-  return apiMock.history.post.map(({ data }) => JSON.parse(data));
-}
-
 type Options = Parameters<typeof renderScreen>[1] & { scene?: Scene; conversation?: Conversation };
 
 export async function renderChat(options: Options = {}) {

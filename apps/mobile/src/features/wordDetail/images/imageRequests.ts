@@ -1,8 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { ApiError, hasErrorCode } from '../../../api/ApiError';
+import { hasErrorCode } from '../../../api/ApiError';
+import { requireConnection } from '../../../api/connection';
 import { requestImage } from '../../../api/images';
 import type { SavedWord, SavedWordsStore } from '../../../stores/savedWords';
 
@@ -27,7 +27,7 @@ export function dismissImageFailure(store: SavedWordsStore, wordId: string): voi
 }
 
 async function sendImageRequest(store: SavedWordsStore, profileId: string, word: SavedWord) {
-  if (!onlineManager.isOnline()) throw new ApiError('offline');
+  requireConnection();
   // The id is stored first, so that the image is found even if the response is lost.
   const imageId = word.imageId ?? randomUUID();
   await store.updateWord(word.id, { imageId });

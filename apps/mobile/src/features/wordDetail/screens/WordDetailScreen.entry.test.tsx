@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildProfile, buildWordEntry, PROFILE_ID } from '../../../testing/factories';
 import { createFakePorts } from '../../../testing/fakePorts';
-import { buildSelection, listPostedBodies, MENU_ITEM } from '../../../testing/lookups';
+import { buildSelection, MENU_ITEM } from '../../../testing/lookups';
 import { renderScreen } from '../../../testing/renderScreen';
 import { WordDetailScreen } from './WordDetailScreen';
 

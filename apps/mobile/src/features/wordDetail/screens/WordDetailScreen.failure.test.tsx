@@ -4,14 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { storeCacheRecord } from '../../../stores/lookups';
 import * as prompts from '../../../stores/prompts';
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildAccount, buildWordEntry, PROFILE_SCOPE } from '../../../testing/factories';
-import {
-  buildCacheRecord,
-  buildSelection,
-  listPostedBodies,
-  readDeferredLookups,
-} from '../../../testing/lookups';
+import { buildCacheRecord, buildSelection, readDeferredLookups } from '../../../testing/lookups';
 import { renderScreen } from '../../../testing/renderScreen';
 import { WordDetailScreen } from './WordDetailScreen';
 

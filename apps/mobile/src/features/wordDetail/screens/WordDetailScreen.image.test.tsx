@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildWordEntry, PROFILE_SCOPE } from '../../../testing/factories';
-import { buildSelection, listPostedBodies } from '../../../testing/lookups';
+import { buildSelection } from '../../../testing/lookups';
 import { renderScreen } from '../../../testing/renderScreen';
 import { readWordRecords, storeSavedWords } from '../../../testing/words';
 import { useWordImageDownloads } from '../hooks/useWordImageDownloads';

@@ -1,14 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDeferredLookup, evictCachedEntry, storeCacheRecord } from '../../../stores/lookups';
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, holdPostResponse, listPostedBodies } from '../../../testing/apiMock';
 import { buildWordEntry, PROFILE_ID, PROFILE_SCOPE } from '../../../testing/factories';
 import { emitPartialText, EventSocket, installFakeWebSocket } from '../../../testing/fakeWebSocket';
 import {
   buildCacheRecord,
   buildSelection,
-  holdPostResponse,
-  listPostedBodies,
   MENU_ITEM,
   readCacheRecords,
   readDeferredLookups,

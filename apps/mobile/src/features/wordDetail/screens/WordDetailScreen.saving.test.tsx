@@ -1,14 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../../testing/apiMock';
+import { apiMock, listPostedBodies } from '../../../testing/apiMock';
 import { buildProfile, buildWordEntry, PROFILE_SCOPE } from '../../../testing/factories';
-import {
-  buildSelection,
-  buildTypedSelection,
-  listPostedBodies,
-  MENU_ITEM,
-} from '../../../testing/lookups';
+import { buildSelection, buildTypedSelection, MENU_ITEM } from '../../../testing/lookups';
 import { renderScreen } from '../../../testing/renderScreen';
 import { readWordRecords, storeSavedWords } from '../../../testing/words';
 import { WordDetailScreen } from './WordDetailScreen';

@@ -1,6 +1,4 @@
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
-export type Rect = Point & Size;
+import { clamp, type Point, type Rect, type Size } from '../../../geometry';
 
 export type ChipRequest = { size: Size; anchor: Point };
 
@@ -14,10 +12,6 @@ export function hasOverlap(left: Rect, right: Rect): boolean {
     left.y + EPSILON < right.y + right.height &&
     right.y + EPSILON < left.y + left.height
   );
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(value, max));
 }
 
 /**
@@ -53,10 +47,14 @@ function findNearestSlot(chip: ChipRequest, bounds: Rect, occupiedRects: Rect[])
 }
 
 /**
- * Place each chip in turn inside `bounds`, as near to its anchor as the obstacles and the earlier
+ * Position each chip in turn inside `bounds`, as near to its anchor as the obstacles and the earlier
  * chips allow. Return null when a chip finds no room.
  */
-export function placeChips(chips: ChipRequest[], bounds: Rect, obstacles: Rect[]): Rect[] | null {
+export function positionChips(
+  chips: ChipRequest[],
+  bounds: Rect,
+  obstacles: Rect[],
+): Rect[] | null {
   const slots: Rect[] = [];
   for (const chip of chips) {
     const slot = findNearestSlot(chip, bounds, [...obstacles, ...slots]);
