@@ -1,38 +1,50 @@
 import { expect, test } from '../support';
+import { getButton } from '../support/controls';
+import { openLibrary } from '../support/libraryWords';
+import {
+  closeWordDetail,
+  getLookupField,
+  getWordDetail,
+  openLookup,
+  pressWordDetailButton,
+  submitLookup,
+  waitForEntry,
+} from '../support/lookup';
+import { openTextView, tapTextViewWord } from '../support/scannedPage';
 
-test('acceptance check 6: a 21st lookup is refused and not counted', async ({ app, lookup }) => {
+test('acceptance check 6: a 21st lookup is refused and not counted', async ({ app, page, t }) => {
   const { api } = await app.open({ usage: { lookups: 20 } });
 
-  await lookup.submit('écluse');
+  await submitLookup(page, t, 'écluse');
 
-  await expect(lookup.sheet.getByText('No lookups left today')).toBeVisible();
+  await expect(getWordDetail(page, t).getByText('No lookups left today')).toBeVisible();
   expect((await api.getAccount()).usage.lookups).toBe(20);
 });
 
 test('acceptance check 11: offline, a saved word opens and Lookup says so', async ({
-  page,
   app,
-  lookup,
+  page,
   network,
+  t,
 }) => {
   await app.open();
-  await lookup.submit('écluse');
-  await lookup.pressButton('actions.save');
-  await expect(lookup.sheet.getByText('Saved')).toBeVisible();
+  await submitLookup(page, t, 'écluse');
+  await pressWordDetailButton(page, t, 'actions.save');
+  await expect(getWordDetail(page, t).getByText('Saved')).toBeVisible();
   await network.goOffline();
   await app.restart();
 
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openLibrary(page, t);
   await page.getByText('l’écluse').click();
-  await lookup.waitForEntry();
-  await lookup.closeSheet();
-  await lookup.submit('flâner');
+  await waitForEntry(page, t);
+  await closeWordDetail(page, t);
+  await submitLookup(page, t, 'flâner');
 
   await expect(page.getByText("You're offline").filter({ visible: true })).toBeVisible();
-  await expect(lookup.field).toHaveValue('flâner');
+  await expect(getLookupField(page, t)).toHaveValue('flâner');
 });
 
-test('the explanation shows before the response arrives', async ({ page, app, lookup }) => {
+test('the explanation shows before the response arrives', async ({ app, page, t }) => {
   const isSocketReady = page
     .waitForEvent('websocket', (socket) => socket.url().endsWith('/events'))
     .then((socket) => socket.waitForEvent('framereceived'));
@@ -40,96 +52,98 @@ test('the explanation shows before the response arrives', async ({ page, app, lo
   await isSocketReady;
   // The server gets the request, and its response is never delivered.
   await page.route('**/explain', (route) => route.fetch());
-  await lookup.scanPage();
+  await openTextView(page, t);
 
-  await lookup.tapWord('mijotée');
+  await tapTextViewWord(page, 'mijotée');
 
-  await expect(lookup.sheet.getByText(/slowly over low heat/)).toBeVisible();
-  await expect(lookup.sheet.getByRole('heading', { name: 'Examples' })).toBeHidden();
+  await expect(getWordDetail(page, t).getByText(/slowly over low heat/)).toBeVisible();
+  await expect(getWordDetail(page, t).getByRole('heading', { name: 'Examples' })).toBeHidden();
 });
 
-test('a lookup works with the socket closed', async ({ page, app, lookup }) => {
+test('a lookup works with the socket closed', async ({ app, page, t }) => {
   await page.routeWebSocket('**/events', (socket) => socket.close());
   await app.open();
 
-  await lookup.submit('mijoter');
+  await submitLookup(page, t, 'mijoter');
 
-  await expect(lookup.sheet.getByText(/slowly over low heat/)).toBeVisible();
+  await expect(getWordDetail(page, t).getByText(/slowly over low heat/)).toBeVisible();
 });
 
-test('a recent lookup reopens free after a restart', async ({ page, app, lookup }) => {
+test('a recent lookup reopens free after a restart', async ({ app, page, t }) => {
   const { api } = await app.open();
-  await lookup.submit('flâner');
-  await lookup.waitForEntry();
+  await submitLookup(page, t, 'flâner');
+  await waitForEntry(page, t);
   await app.restart();
 
-  await lookup.openTab();
+  await openLookup(page, t);
   await page.getByRole('button', { name: /flâner/ }).click();
 
-  await lookup.waitForEntry();
+  await waitForEntry(page, t);
   expect((await api.getAccount()).usage.lookups).toBe(1);
 });
 
-test('Retry after a lost response is charged once', async ({ page, app, lookup }) => {
+test('Retry after a lost response is charged once', async ({ app, page, t }) => {
   const { api } = await app.open();
   await page.route('**/explain', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await lookup.submit('écluse');
+  await submitLookup(page, t, 'écluse');
 
-  await lookup.pressButton('actions.retry');
+  await pressWordDetailButton(page, t, 'actions.retry');
 
-  await lookup.waitForEntry();
+  await waitForEntry(page, t);
   expect((await api.getAccount()).usage.lookups).toBe(1);
 });
 
-test('a lookup continues by itself once consent is given', async ({ page, app, lookup }) => {
+test('a lookup continues by itself once consent is given', async ({ app, page, t }) => {
   await app.open({ hasAiConsent: false });
-  await lookup.submit('mijoter');
+  await submitLookup(page, t, 'mijoter');
 
-  await page.getByRole('button', { name: 'Allow', exact: true }).click();
+  await getButton(page, 'Allow').click();
 
-  await expect(lookup.sheet.getByText(/slowly over low heat/)).toBeVisible();
+  await expect(getWordDetail(page, t).getByText(/slowly over low heat/)).toBeVisible();
 });
 
-test('the editor turns a word into a phrase', async ({ page, app, lookup }) => {
+test('the editor turns a word into a phrase', async ({ app, page, t }) => {
   await app.open();
-  await lookup.scanPage();
-  await lookup.tapWord('beurre');
-  await lookup.waitForEntry();
+  await openTextView(page, t);
+  await tapTextViewWord(page, 'beurre');
+  await waitForEntry(page, t);
 
-  await lookup.pressButton('wordDetail:editor.open');
+  await pressWordDetailButton(page, t, 'wordDetail:editor.open');
   await page.getByRole('checkbox', { name: 'noisette' }).click();
-  await page.getByRole('button', { name: 'Look up', exact: true }).click();
+  await getButton(page, 'Look up').click();
 
-  await expect(lookup.sheet.getByRole('heading', { name: /beurre noisette/ })).toBeVisible();
+  await expect(
+    getWordDetail(page, t).getByRole('heading', { name: /beurre noisette/ }),
+  ).toBeVisible();
 });
 
-test('an image requested before a restart arrives after it', async ({ page, app, lookup }) => {
+test('an image requested before a restart arrives after it', async ({ app, page, t }) => {
   const { api } = await app.open({ profiles: [{ readingLang: 'sv' }] });
-  await lookup.submit('igelkott');
+  await submitLookup(page, t, 'igelkott');
   await page.route('**/images/*', (route) => route.abort());
   const response = page.waitForResponse('**/image');
-  await lookup.pressButton('wordDetail:image.generate');
+  await pressWordDetailButton(page, t, 'wordDetail:image.generate');
   await response;
 
   await page.unrouteAll();
   await app.restart();
-  await lookup.submit('igelkott');
+  await submitLookup(page, t, 'igelkott');
 
   const image = page.getByRole('img', { name: 'Image for “igelkott”' });
   await expect(image).toBeVisible({ timeout: 60_000 });
   expect((await api.getAccount()).usage.images).toBe(1);
 });
 
-test('a reported explanation leaves the recent lookups', async ({ page, app, lookup }) => {
+test('a reported explanation leaves the recent lookups', async ({ app, page, t }) => {
   await app.open();
-  await lookup.submit('dépaysement');
+  await submitLookup(page, t, 'dépaysement');
 
-  await lookup.pressButton('wordDetail:report');
+  await pressWordDetailButton(page, t, 'wordDetail:report');
   await page.getByRole('radio', { name: 'Incorrect' }).click();
   await page.getByRole('textbox', { name: 'Comment (optional)' }).fill('Another sense is meant.');
   await page.getByRole('button', { name: 'Send report' }).click();
 
   await expect(page.getByText('Thank you. Your report was sent.')).toBeVisible();
-  await lookup.closeSheet();
+  await closeWordDetail(page, t);
   await expect(page.getByText('Which word puzzles you?')).toBeVisible();
 });

@@ -5,8 +5,6 @@ import {
   choosePin,
   enterPin,
   FAMILY,
-  getButton,
-  getHeading,
   getProfileTile,
   getSettingsRow,
   openPlans,
@@ -14,6 +12,9 @@ import {
   openSettings,
   signInWithEmail,
 } from '../support/accountScreens';
+import { getButton, getHeading } from '../support/controls';
+import { openLibrary } from '../support/libraryWords';
+import { submitLookup } from '../support/lookup';
 
 const LOCKED_FAMILY = { ...FAMILY, activeProfileIndex: CHILD_INDEX };
 const PIN_TITLE = 'Ask a grown-up';
@@ -119,11 +120,10 @@ test('a child cannot buy Pro without the PIN', async ({ app, page, t }) => {
 test('a child’s lookup continues once a parent has allowed the AI with the PIN', async ({
   app,
   page,
+  t,
 }) => {
   await app.open({ profiles: [CHILD], hasAiConsent: false });
-  await page.getByRole('tab', { name: 'Lookup' }).click();
-  await page.getByRole('textbox', { name: 'Word' }).fill('igelkott');
-  await getButton(page, 'Submit').click();
+  await submitLookup(page, t, 'igelkott');
 
   await getButton(page, 'Allow').click();
   await enterPin(page);
@@ -157,7 +157,7 @@ test('a forgotten PIN is replaced through the emailed sign-in, with nothing lost
   await choosePin(page, t, '8642');
   await expect(getHeading(page, 'Edit profile')).toBeVisible();
   await app.restart();
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openLibrary(page, t);
   await expect(page.getByText('mijoter')).toBeVisible();
   await openSettings(page, t);
   await getSettingsRow(page, 'Sign out').click();

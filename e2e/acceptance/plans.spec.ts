@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { getButton, getHeading, getProfileTile, openPlans } from '../support/accountScreens';
+import { getProfileTile, openPlans } from '../support/accountScreens';
+import { getButton, getHeading } from '../support/controls';
 
 test('upgrading makes a read-only profile writable', async ({ app, page }) => {
   await app.open({ profiles: [{}, { name: 'Jonas' }], activeProfileIndex: null });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { getButton } from '../support/controls';
 import { dragHorizontally } from '../support/drag';
 import { LIBRARY_WORDS, openLibrary } from '../support/libraryWords';
 import { SimulatedPhone } from '../support/SimulatedPhone';
@@ -16,7 +17,7 @@ test('an answer given offline survives a restart and syncs on reconnect', async 
   await expect(page.getByText('1 word due')).toBeVisible();
   await network.goOffline();
 
-  await page.getByRole('button', { name: 'Practise', exact: true }).click();
+  await getButton(page, 'Practise').click();
   await page.getByRole('button', { name: 'Show answer' }).click();
   await page.getByRole('button', { name: 'Knew it' }).click();
   await expect(page.getByText('Nicely done')).toBeVisible();

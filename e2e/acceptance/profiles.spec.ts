@@ -3,13 +3,12 @@ import {
   CHILD,
   choosePin,
   FAMILY,
-  getButton,
-  getHeading,
   getProfileTile,
   openProfilePicker,
   openSettings,
   signInWithEmail,
 } from '../support/accountScreens';
+import { getButton, getHeading } from '../support/controls';
 import { listDeviceData } from '../support/deviceData';
 
 const ADD_PROFILE = /^Add profile/;

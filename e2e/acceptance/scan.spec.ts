@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getSamplePath, test } from '../support';
-import { getWordPosition, tapWord } from '../support/scannedPage';
-
-function takePhoto(page: Page) {
-  return page.getByRole('button', { name: 'Take photo' }).click();
-}
-
-function getWordDetail(page: Page) {
-  return page.getByRole('dialog', { name: 'Word detail' });
-}
+import { openLibrary } from '../support/libraryWords';
+import { getWordDetail } from '../support/lookup';
+import { getWordPosition, scanPage, tapPhotoWord } from '../support/scannedPage';
 
 /** Moves two fingers apart around `center`, which zooms in about threefold. */
 async function performPinch(page: Page, center: { x: number; y: number }) {
@@ -26,18 +20,18 @@ async function performPinch(page: Page, center: { x: number; y: number }) {
 }
 
 test('acceptance check 4: a tapped word of a scanned menu is explained with examples', async ({
-  page,
   app,
+  page,
+  t,
 }) => {
   await app.open();
 
-  await takePhoto(page);
-  await expect(page.getByTestId('word-boxes')).toBeVisible();
-  await tapWord(page, 'fr-menu', 'mijotée');
+  await scanPage(page, t);
+  await tapPhotoWord(page, 'fr-menu', 'mijotée');
 
-  await expect(getWordDetail(page).getByText('Joue de bœuf mijotée')).toBeVisible();
-  await expect(getWordDetail(page).getByText(/slowly/)).toBeVisible();
-  await expect(getWordDetail(page).getByRole('heading', { name: 'Examples' })).toBeVisible();
+  await expect(getWordDetail(page, t).getByText('Joue de bœuf mijotée')).toBeVisible();
+  await expect(getWordDetail(page, t).getByText(/slowly/)).toBeVisible();
+  await expect(getWordDetail(page, t).getByRole('heading', { name: 'Examples' })).toBeVisible();
 });
 
 test('acceptance check 5: with the camera denied, Scan explains why and imports a photo', async ({
@@ -54,25 +48,24 @@ test('acceptance check 5: with the camera denied, Scan explains why and imports 
   await expect(page.getByTestId('word-boxes')).toBeVisible({ timeout: 90_000 });
 });
 
-test('a tap selects the word under the finger after zooming in', async ({ page, app }) => {
+test('a tap selects the word under the finger after zooming in', async ({ app, page, t }) => {
   await app.open();
-  await takePhoto(page);
+  await scanPage(page, t);
 
   await performPinch(page, await getWordPosition(page, 'fr-menu', 'beurre'));
   await expect
     .poll(async () => (await page.getByTestId('page-photo').boundingBox())?.width)
     .toBeGreaterThan(700);
-  await tapWord(page, 'fr-menu', 'bœuf');
+  await tapPhotoWord(page, 'fr-menu', 'bœuf');
 
-  await expect(getWordDetail(page).getByRole('heading', { name: /bœuf/ })).toBeVisible();
+  await expect(getWordDetail(page, t).getByRole('heading', { name: /bœuf/ })).toBeVisible();
 });
 
-test('a scan survives a change of tab', async ({ page, app }) => {
+test('a scan survives a change of tab', async ({ app, page, t }) => {
   await app.open();
-  await takePhoto(page);
-  await page.getByTestId('word-boxes').waitFor();
+  await scanPage(page, t);
 
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openLibrary(page, t);
   await page.getByRole('tab', { name: 'Scan' }).click();
 
   await expect(page.getByTestId('word-boxes')).toBeVisible();

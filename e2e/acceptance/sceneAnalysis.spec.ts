@@ -1,6 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { API_URL, expect, test } from '../support';
+import { getButton } from '../support/controls';
 import { getChips, listStoredPhotos, openScene, takeScenePhoto } from '../support/scenes';
 
 const ANALYSIS_URL = `${API_URL}/scenes/analyse`;
@@ -62,7 +63,7 @@ test('a reader who left the tab is offered the scene', async ({ app, page, netwo
 
   release();
 
-  await page.getByRole('button', { name: 'Open', exact: true }).click();
+  await getButton(page, 'Open').click();
   await expect(getChips(page, t)).toHaveCount(6);
 });
 

@@ -6,6 +6,9 @@ import type { Locator } from '@playwright/test';
 
 import { hasOverlap } from '../../apps/mobile/src/features/scenes/layout/positionChips';
 import { createAccount, expect, getSamplePath, STATE_DIRECTORY, test } from '../support';
+import { getButton } from '../support/controls';
+import { openLibrary } from '../support/libraryWords';
+import { getWordDetail } from '../support/lookup';
 import {
   getChips,
   listStoredPhotos,
@@ -67,7 +70,7 @@ test('acceptance check 8: Save all adds 4 of 6 words when 2 are saved', async ({
 }) => {
   const words = ['Lampe', 'carnet'].map((term) => ({ term, lemma: term }));
   const { scenes } = await app.open({ scenes: ['desk'], words });
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openLibrary(page, t);
   await expect(page.getByPlaceholder('Search 2 words')).toBeVisible();
   await openScene(page, t, scenes[0]);
 
@@ -89,7 +92,7 @@ test('offline after a restart, a chip opens its word', async ({ app, page, netwo
 
   await getChips(page, t).getByText('la lampe').click();
 
-  const wordDetail = page.getByRole('dialog', { name: 'Word detail' });
+  const wordDetail = getWordDetail(page, t);
   await expect(wordDetail.getByText(scenes[0].objects[0].entry.explanation)).toBeVisible();
 });
 
@@ -100,7 +103,7 @@ test('deleting a scene deletes its photo and keeps its saved words', async ({ ap
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Delete scene' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByText('No scenes yet')).toBeVisible();
   await expect.poll(() => listStoredPhotos(page)).toEqual([]);

@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL, expect, test } from '../support';
-import {
-  FAMILY,
-  getButton,
-  getHeading,
-  getSettingsRow,
-  openSettings,
-  signInWithEmail,
-} from '../support/accountScreens';
+import { FAMILY, getSettingsRow, openSettings, signInWithEmail } from '../support/accountScreens';
 import type { AppDriver } from '../support/AppDriver';
+import { getButton, getHeading } from '../support/controls';
 import { listDeviceData } from '../support/deviceData';
+import { submitLookup } from '../support/lookup';
 
 /** Opens an account whose words, scene photo and parent PIN are all on the phone. */
 async function openAccountWithData(app: AppDriver, page: Page) {
@@ -86,9 +81,7 @@ test('withdrawn AI consent is asked for again at the next lookup', async ({ app,
   await expect(page.getByText('Nothing is being sent')).toBeVisible();
   await getButton(page, 'Done').click();
 
-  await page.getByRole('tab', { name: 'Lookup' }).click();
-  await page.getByRole('textbox', { name: 'Word' }).fill('écluse');
-  await getButton(page, 'Submit').click();
+  await submitLookup(page, t, 'écluse');
 
   await expect(getButton(page, 'Not now')).toBeVisible();
 });

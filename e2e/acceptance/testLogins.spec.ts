@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support';
 import { choosePin, getProfileTile } from '../support/accountScreens';
+import { openLibrary } from '../support/libraryWords';
 
 async function chooseLogin(page: Page, title: string) {
   await page.getByRole('button', { name: 'Sign in' }).click();
@@ -29,7 +30,7 @@ test('the Pro family has scenes', async ({ page, t }) => {
   await choosePin(page, t);
   await getProfileTile(page, 'Elif').click();
 
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openLibrary(page, t);
   await page.getByRole('tab', { name: 'Scenes' }).click();
 
   await expect(page.getByRole('button', { name: 'Au bureau' })).toBeVisible();

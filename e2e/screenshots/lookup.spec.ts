@@ -1,36 +1,44 @@
 import { expect, test } from '../support';
+import {
+  closeWordDetail,
+  getLookupField,
+  openLookup,
+  pressWordDetailButton,
+  submitLookup,
+  waitForEntry,
+} from '../support/lookup';
 
-test('empty and invalid', async ({ page, app, lookup, t, captureScreen }) => {
+test('empty and invalid', async ({ app, page, t, captureScreen }) => {
   await app.open();
-  await lookup.openTab();
+  await openLookup(page, t);
   await expect(page.getByText(t('lookup:empty.title'))).toBeVisible();
   await captureScreen('lookup-empty');
 
-  await lookup.submit('pomme de terre');
+  await submitLookup(page, t, 'pomme de terre');
   await expect(page.getByText(t('lookup:termErrors.hasSpace'))).toBeVisible();
   await captureScreen('lookup-invalid');
 });
 
-test('recent, offline and deferred', async ({ page, app, lookup, network, t, captureScreen }) => {
+test('recent, offline and deferred', async ({ app, page, network, t, captureScreen }) => {
   await app.open({ usage: { lookups: 2 } });
   for (const term of ['poireau', 'flâner', 'dépaysement', 'mijoter']) {
-    await lookup.submit(term);
-    await lookup.waitForEntry();
-    if (term === 'mijoter') await lookup.pressButton('actions.save');
-    await lookup.closeSheet();
+    await submitLookup(page, t, term);
+    await waitForEntry(page, t);
+    if (term === 'mijoter') await pressWordDetailButton(page, t, 'actions.save');
+    await closeWordDetail(page, t);
   }
 
   await network.goOffline();
-  await lookup.submit('écluse');
+  await submitLookup(page, t, 'écluse');
   await captureScreen('lookup-offline');
 
   for (const term of ['hors-d’œuvre', 'écluse']) {
-    await lookup.field.fill(term);
+    await getLookupField(page, t).fill(term);
     await page.getByRole('button', { name: t('lookup:deferred.addTerm', { term }) }).click();
-    await expect(lookup.field).toBeEmpty();
+    await expect(getLookupField(page, t)).toBeEmpty();
   }
   await network.goOnline();
-  await lookup.field.blur();
+  await getLookupField(page, t).blur();
   await expect(page.getByText(t('errors.offline.title'))).toBeHidden();
   await captureScreen('lookup-recent');
 
@@ -38,12 +46,12 @@ test('recent, offline and deferred', async ({ page, app, lookup, network, t, cap
   await captureScreen('lookup-deferred');
 });
 
-test('read-only', async ({ page, app, lookup, t, captureScreen }) => {
+test('read-only', async ({ app, page, t, captureScreen }) => {
   await app.open({ profiles: [{}, { name: 'Jonas' }], activeProfileIndex: 1 });
-  await lookup.openTab();
+  await openLookup(page, t);
   await captureScreen('lookup-read-only');
 
-  await lookup.submit('écluse');
+  await submitLookup(page, t, 'écluse');
   await expect(page.getByRole('button', { name: t('lookup:deferred.add') })).toBeVisible();
   await captureScreen('word-read-only');
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { getButton, openPlans } from '../support/accountScreens';
+import { openPlans } from '../support/accountScreens';
+import { getButton } from '../support/controls';
 
 const USAGE = { lookups: 6, scenes: 3, turns: 12, suggestions: 1 };
 

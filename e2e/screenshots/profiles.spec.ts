@@ -1,11 +1,6 @@
 import { expect, test } from '../support';
-import {
-  FAMILY,
-  getButton,
-  getHeading,
-  getProfileTile,
-  openProfilePicker,
-} from '../support/accountScreens';
+import { FAMILY, getProfileTile, openProfilePicker } from '../support/accountScreens';
+import { getButton, getHeading } from '../support/controls';
 
 test('sign-in', async ({ app, page, network, t, captureScreen }) => {
   await app.openSignedOut();

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
 import { expect, test } from '../support';
-import { tapWord } from '../support/scannedPage';
+import { getButton } from '../support/controls';
+import { closeWordDetail } from '../support/lookup';
+import { openTextView, scanPage, tapPhotoWord } from '../support/scannedPage';
 
 const SAVED_WORDS = [
   { term: 'chèvre', lemma: 'chèvre' },
@@ -19,15 +18,6 @@ const BLANK_PHOTO = {
   ),
 };
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function scanPage(page: Page, t: TFunction) {
-  await pressButton(page, t('camera:capture'));
-  await expect(page.getByTestId('word-boxes')).toBeVisible();
-}
-
 test('viewfinder and result', async ({ page, app, t, captureScreen }) => {
   await app.open({ words: SAVED_WORDS });
   await expect(page.getByRole('button', { name: t('camera:capture') })).toBeEnabled();
@@ -37,14 +27,9 @@ test('viewfinder and result', async ({ page, app, t, captureScreen }) => {
   await expect(page.getByText(t('scan:savedCount', { count: 3 }))).toBeVisible();
   await captureScreen('scan-result');
 
-  await tapWord(page, 'fr-menu', 'mijotée');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('actions.close') })
-    .first()
-    .click({ position: { x: 20, y: 20 } });
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await pressButton(page, t('scan:suggestWords'));
+  await tapPhotoWord(page, 'fr-menu', 'mijotée');
+  await closeWordDetail(page, t);
+  await getButton(page, t('scan:suggestWords')).click();
   await expect(page.getByRole('button', { name: /^mijotée/ })).toBeVisible();
   await captureScreen('scan-suggestions');
 });
@@ -55,8 +40,7 @@ test('text view with few lookups left', async ({ page, app, t, captureScreen }) 
     words: [{ term: 'Schloss', lemma: 'Schloss', lang: 'de' }],
     usage: { lookups: 17 },
   });
-  await scanPage(page, t);
-  await page.getByRole('switch', { name: t('scan:textView') }).click();
+  await openTextView(page, t);
   await expect(page.getByRole('link', { name: 'Gewitter' })).toBeVisible();
   await captureScreen('scan-text-view');
 });
@@ -66,13 +50,13 @@ test('suggestion states', async ({ page, app, network, t, captureScreen }) => {
   await scanPage(page, t);
 
   await network.goOffline();
-  await pressButton(page, t('scan:suggestWords'));
+  await getButton(page, t('scan:suggestWords')).click();
   await expect(page.getByText(t('errors.offline.title'))).toBeVisible();
   await captureScreen('scan-suggestions-offline');
 
   await network.goOnline();
   const releaseRequests = await network.holdRequests('/suggest');
-  await pressButton(page, t('actions.retry'));
+  await getButton(page, t('actions.retry')).click();
   await expect(page.getByText(t('scan:suggestions.loading'))).toBeVisible();
   await captureScreen('scan-suggestions-loading');
 
@@ -81,8 +65,8 @@ test('suggestion states', async ({ page, app, network, t, captureScreen }) => {
   await captureScreen('scan-suggestions-quota');
 
   await page.route('**/suggest', (route) => route.fulfill({ json: { suggestions: [] } }));
-  await pressButton(page, t('scan:suggestions.hide'));
-  await pressButton(page, t('scan:suggestWords'));
+  await getButton(page, t('scan:suggestions.hide')).click();
+  await getButton(page, t('scan:suggestWords')).click();
   await expect(page.getByText(t('scan:suggestions.empty.title'))).toBeVisible();
   await captureScreen('scan-suggestions-empty');
 });

@@ -1,9 +1,9 @@
 import { expect, test } from '../support';
-import { takeScenePhoto } from '../support/scenes';
+import { openSceneCapture, takeScenePhoto } from '../support/scenes';
 
 test('capture, preview and progress', async ({ app, page, t, network, captureScreen }) => {
   await app.open();
-  await page.getByRole('tab', { name: t('tabs.scene'), exact: true }).click();
+  await openSceneCapture(page, t);
   await captureScreen('scene-camera');
 
   await takeScenePhoto(page, t);
@@ -42,7 +42,7 @@ test('failed analyses', async ({ app, page, t, network, captureScreen }) => {
 
 test('camera denied and an undecodable photo', async ({ app, page, t, captureScreen }) => {
   await app.open({ controls: { cameraAccess: 'denied' } });
-  await page.getByRole('tab', { name: t('tabs.scene'), exact: true }).click();
+  await openSceneCapture(page, t);
   await captureScreen('scene-camera-denied');
 
   await app.importPhoto(page.getByRole('button', { name: t('camera:import') }), {
@@ -56,6 +56,6 @@ test('camera denied and an undecodable photo', async ({ app, page, t, captureScr
 
 test('a read-only profile', async ({ app, page, t, captureScreen }) => {
   await app.open({ profiles: [{}, { name: 'Jonas' }], activeProfileIndex: 1 });
-  await page.getByRole('tab', { name: t('tabs.scene'), exact: true }).click();
+  await openSceneCapture(page, t);
   await captureScreen('scene-read-only');
 });

@@ -1,4 +1,5 @@
 import { createAccount, expect, test } from '../support';
+import { pressTopmostButton } from '../support/controls';
 import {
   getChips,
   openScene,
@@ -9,12 +10,9 @@ import {
 } from '../support/scenes';
 
 test('a scene and its dialogs', async ({ app, page, t, captureScreen }) => {
-  function pressButton(name: string) {
-    return page.getByRole('button', { name, exact: true }).last().click();
-  }
   async function chooseMenuAction(name: string) {
-    await pressButton(t('actions.more'));
-    await pressButton(name);
+    await pressTopmostButton(page, t('actions.more'));
+    await pressTopmostButton(page, name);
   }
   const { scenes } = await app.open({ scenes: ['desk'] });
   await openScene(page, t, scenes[0]);
@@ -22,25 +20,25 @@ test('a scene and its dialogs', async ({ app, page, t, captureScreen }) => {
   await getChips(page, t).first().scrollIntoViewIfNeeded();
   await captureScreen('scene');
 
-  await pressButton(t('actions.more'));
+  await pressTopmostButton(page, t('actions.more'));
   await captureScreen('scene-menu');
-  await pressButton(t('scenes:rename.title'));
+  await pressTopmostButton(page, t('scenes:rename.title'));
   await page.getByRole('textbox').fill('');
-  await pressButton(t('actions.save'));
+  await pressTopmostButton(page, t('actions.save'));
   await captureScreen('scene-rename');
-  await pressButton(t('actions.cancel'));
+  await pressTopmostButton(page, t('actions.cancel'));
 
   await chooseMenuAction(t('scenes:delete.action'));
   await captureScreen('scene-delete');
-  await pressButton(t('actions.cancel'));
+  await pressTopmostButton(page, t('actions.cancel'));
 
   await chooseMenuAction(t('scenes:remove.action'));
   await captureScreen('scene-remove-word');
-  await pressButton(t('scenes:remove.label', { label: 'le bocal' }));
+  await pressTopmostButton(page, t('scenes:remove.label', { label: 'le bocal' }));
   await captureScreen('scene-remove-word-confirm');
-  await pressButton(t('scenes:remove.confirm'));
+  await pressTopmostButton(page, t('scenes:remove.confirm'));
 
-  await pressButton(t('scenes:scene.saveAll'));
+  await pressTopmostButton(page, t('scenes:scene.saveAll'));
   await expect(page.getByText(t('scenes:scene.added', { count: 4 }))).toBeVisible();
   await captureScreen('scene-all-saved');
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { getButton, getSettingsRow, openSettings } from '../support/accountScreens';
+import { getSettingsRow, openSettings } from '../support/accountScreens';
+import { getButton } from '../support/controls';
 import { dragHorizontally } from '../support/drag';
 import { openLibrary } from '../support/libraryWords';
 

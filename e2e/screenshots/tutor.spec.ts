@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { pressTopmostButton } from '../support/controls';
 import {
   buildReplyWithAllWords,
   getReplyField,
@@ -11,13 +12,10 @@ import {
 const REPLY = 'Tu peux allumer le lampe ? Je ne vois pas mon carnet.';
 
 test('a conversation', async ({ app, page, network, t, captureScreen }) => {
-  function pressButton(name: string) {
-    return page.getByRole('button', { name, exact: true }).last().click();
-  }
   const { scenes } = await app.open({ scenes: ['desk'] });
   await openChat(page, t, scenes[0]);
-  await pressButton(t('tutor:message.translate'));
-  await pressButton(t('tutor:message.hint'));
+  await pressTopmostButton(page, t('tutor:message.translate'));
+  await pressTopmostButton(page, t('tutor:message.hint'));
   await captureScreen('tutor-opening');
 
   const releaseRequests = await network.holdRequests(MESSAGES_PATH);
@@ -31,10 +29,10 @@ test('a conversation', async ({ app, page, network, t, captureScreen }) => {
   await expect(page.getByText(t('tutor:recap.title'))).toBeVisible();
   await captureScreen('tutor-recap');
 
-  await pressButton(t('tutor:newSituation'));
+  await pressTopmostButton(page, t('tutor:newSituation'));
   await expect(getScoreCards(page, t)).toHaveCount(0);
-  await pressButton(t('actions.more'));
-  await pressButton(t('tutor:history.title'));
+  await pressTopmostButton(page, t('actions.more'));
+  await pressTopmostButton(page, t('tutor:history.title'));
   await captureScreen('tutor-history');
   await page.getByRole('radio').last().click();
   await captureScreen('tutor-closed');

@@ -1,6 +1,8 @@
 import type { WebSocketRoute } from '@playwright/test';
 
 import { expect, test } from '../support';
+import { closeWordDetail, getWordDetail, submitLookup, waitForEntry } from '../support/lookup';
+import { openTextView, tapTextViewWord } from '../support/scannedPage';
 
 const FAILURES = [
   { name: 'timeout', status: 504, code: 'provider_timeout', titleKey: 'timeout' },
@@ -11,14 +13,14 @@ const FAILURES = [
   { name: 'refused', status: 422, code: 'content_refused', titleKey: 'content_refused' },
 ] as const;
 
-test('waiting', async ({ page, app, lookup, network, t, captureScreen }) => {
+test('waiting', async ({ app, page, network, t, captureScreen }) => {
   let socket: WebSocketRoute | undefined;
   await page.routeWebSocket('**/events', (route) => (socket = route));
   await app.open();
   await network.holdRequests('/explain');
-  await lookup.scanPage();
+  await openTextView(page, t);
   const request = page.waitForRequest('**/explain');
-  await lookup.tapWord('Raie');
+  await tapTextViewWord(page, 'Raie');
   await captureScreen('word-loading');
 
   const { requestId } = (await request).postDataJSON();
@@ -31,46 +33,46 @@ test('waiting', async ({ page, app, lookup, network, t, captureScreen }) => {
   await captureScreen('word-slow');
 });
 
-test('failures', async ({ page, app, lookup, network, t, captureScreen }) => {
+test('failures', async ({ app, page, network, t, captureScreen }) => {
   await app.open({ usage: { lookups: 20 } });
-  await lookup.scanPage();
-  await lookup.tapWord('Raie');
-  await expect(lookup.sheet.getByText(t('quotaExceeded.lookups'))).toBeVisible();
+  await openTextView(page, t);
+  await tapTextViewWord(page, 'Raie');
+  await expect(getWordDetail(page, t).getByText(t('quotaExceeded.lookups'))).toBeVisible();
   await captureScreen('word-quota');
 
   for (const { name, status, code, titleKey } of FAILURES) {
-    await lookup.closeSheet();
+    await closeWordDetail(page, t);
     await network.failRequests('/explain', status, { code });
-    await lookup.tapWord('Raie');
+    await tapTextViewWord(page, 'Raie');
     await expect(
-      lookup.sheet.getByText(t(`errors.${titleKey}.title`), { exact: true }),
+      getWordDetail(page, t).getByText(t(`errors.${titleKey}.title`), { exact: true }),
     ).toBeVisible();
     await captureScreen(`word-${name}`);
   }
 });
 
-test('offline', async ({ page, app, lookup, network, t, captureScreen }) => {
+test('offline', async ({ app, page, network, t, captureScreen }) => {
   await app.open({ profiles: [{ readingLang: 'de' }] });
-  await lookup.scanPage();
-  await lookup.tapWord('Schloss', 1);
-  await lookup.waitForEntry();
-  await lookup.closeSheet();
+  await openTextView(page, t);
+  await tapTextViewWord(page, 'Schloss', 1);
+  await waitForEntry(page, t);
+  await closeWordDetail(page, t);
   await network.goOffline();
 
-  await lookup.tapWord('Gewitter');
+  await tapTextViewWord(page, 'Gewitter');
   await expect(page.getByText(t('wordDetail:offline.title'))).toBeVisible();
   await captureScreen('word-offline');
-  await lookup.closeSheet();
+  await closeWordDetail(page, t);
 
-  await lookup.tapWord('Schloss', 2);
-  await lookup.waitForEntry();
+  await tapTextViewWord(page, 'Schloss', 2);
+  await waitForEntry(page, t);
   await captureScreen('word-offline-fallback');
 });
 
-test('consent declined', async ({ page, app, lookup, t, captureScreen }) => {
+test('consent declined', async ({ app, page, t, captureScreen }) => {
   await app.open({ hasAiConsent: false });
-  await lookup.submit('écluse');
+  await submitLookup(page, t, 'écluse');
   await page.getByRole('button', { name: t('consent:decline') }).click();
-  await expect(lookup.sheet.getByText(t('errors.consent_required.title'))).toBeVisible();
+  await expect(getWordDetail(page, t).getByText(t('errors.consent_required.title'))).toBeVisible();
   await captureScreen('word-consent-declined');
 });

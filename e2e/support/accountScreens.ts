@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { AccountOptions } from './accounts';
 import { PARENT_PIN } from './AppDriver';
+import { getButton, getHeading } from './controls';
 import { readEmailedCode } from './mail';
 
 export const CHILD = {
@@ -18,14 +19,6 @@ export const FAMILY: AccountOptions = {
   profiles: [{}, { name: 'Jonas', readingLang: 'tr', level: 'A2' }, CHILD],
 };
 export const CHILD_INDEX = 2;
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 export function getProfileTile(page: Page, name: string) {
   return getButton(page, new RegExp(`^${name},`));

@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { samplePages, type SamplePageId } from '../../dev/samples';
+import { getButton } from './controls';
 
 /** Returns the window position of the center of `word` on a scanned sample, at the current zoom. */
 export async function getWordPosition(page: Page, pageId: SamplePageId, word: string) {
@@ -16,7 +18,22 @@ export async function getWordPosition(page: Page, pageId: SamplePageId, word: st
   };
 }
 
-export async function tapWord(page: Page, pageId: SamplePageId, word: string) {
+export async function tapPhotoWord(page: Page, pageId: SamplePageId, word: string) {
   const { x, y } = await getWordPosition(page, pageId, word);
   await page.touchscreen.tap(x, y);
+}
+
+/** Photographs the camera's sample page, and waits for its words. */
+export async function scanPage(page: Page, t: TFunction) {
+  await getButton(page, t('camera:capture')).click();
+  await expect(page.getByTestId('word-boxes')).toBeVisible();
+}
+
+export async function openTextView(page: Page, t: TFunction) {
+  await scanPage(page, t);
+  await page.getByRole('switch', { name: t('scan:textView') }).click();
+}
+
+export function tapTextViewWord(page: Page, word: string, index = 0) {
+  return page.getByRole('link', { name: word, exact: true }).nth(index).click();
 }

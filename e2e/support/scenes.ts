@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Scene } from '../../apps/mobile/src/api/types';
 import { API_URL } from './environment';
+import { openLibrary } from './libraryWords';
 
 const LONG_GERMAN_LABELS = [
   'die Schreibtischlampe',
@@ -21,7 +22,7 @@ export const PHOTO_SIZES = {
 };
 
 export async function openSceneList(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('tabs.library') }).click();
+  await openLibrary(page, t);
   await page.getByRole('tab', { name: t('library:segments.scenes') }).click();
 }
 
@@ -30,8 +31,12 @@ export async function openScene(page: Page, t: TFunction, { title }: Pick<Scene,
   await page.getByRole('button', { name: title }).click();
 }
 
+export function openSceneCapture(page: Page, t: TFunction) {
+  return page.getByRole('tab', { name: t('tabs.scene'), exact: true }).click();
+}
+
 export async function takeScenePhoto(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('tabs.scene'), exact: true }).click();
+  await openSceneCapture(page, t);
   await page.getByRole('button', { name: t('camera:capture') }).click();
 }
 

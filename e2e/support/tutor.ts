@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Scene } from '../../apps/mobile/src/api/types';
+import { getButton } from './controls';
 import { openScene } from './scenes';
 
 export const MESSAGES_PATH = '/conversations/*/messages';
@@ -16,12 +17,12 @@ export function getScoreCards(page: Page, t: TFunction) {
 
 export async function openChat(page: Page, t: TFunction, scene: Scene) {
   await openScene(page, t, scene);
-  await page.getByRole('button', { name: t('scenes:scene.practise'), exact: true }).click();
+  await getButton(page, t('scenes:scene.practise')).click();
 }
 
 export async function sendReply(page: Page, t: TFunction, text: string) {
   await getReplyField(page, t).fill(text);
-  await page.getByRole('button', { name: t('tutor:reply.send'), exact: true }).click();
+  await getButton(page, t('tutor:reply.send')).click();
 }
 
 export function buildReplyWithAllWords({ objects }: Scene) {
