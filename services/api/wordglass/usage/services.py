@@ -90,8 +90,12 @@ def reserve_metered_request(
 
 
 def find_pending_request(*, account_id: UUID, request_id: UUID) -> MeteredRequest | None:
+    """Return the pending request, unless it has expired and so may no longer be charged."""
     return MeteredRequest.objects.filter(
-        account_id=account_id, request_id=request_id, result__isnull=True
+        account_id=account_id,
+        request_id=request_id,
+        result__isnull=True,
+        expires_at__gt=timezone.now(),
     ).first()
 
 
@@ -126,7 +130,7 @@ def lock_pending_request(metered_request: MeteredRequest) -> MeteredRequest:
     # The lock prevents a request from being both refunded as expired and stored.
     account = lock_account(account_id=metered_request.account_id)
     pending_request = account.metered_requests.filter(
-        pk=metered_request.pk, result__isnull=True
+        pk=metered_request.pk, result__isnull=True, expires_at__gt=timezone.now()
     ).first()
     if pending_request is None:
         # Raises the more specific error if the request was deleted with its profile.

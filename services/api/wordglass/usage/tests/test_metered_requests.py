@@ -108,6 +108,15 @@ def test_result_that_arrives_after_its_refund_is_not_stored(profile):
     store.assert_not_called()
 
 
+def test_result_that_arrives_after_the_timeout_is_not_charged(profile, time_machine):
+    time_machine.move_to("2030-01-10 12:00Z")
+
+    with pytest.raises(ApiError, match="provider_timeout"):
+        execute_request(profile, generate=lambda: time_machine.shift(61), store=lambda _: {})
+
+    assert get_usage(profile.account).lookups == 0
+
+
 def test_profile_deleted_during_the_call_is_reported(profile):
     with pytest.raises(ApiError, match="profile_deleted"):
         execute_request(

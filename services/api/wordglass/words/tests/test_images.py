@@ -153,6 +153,17 @@ def test_lost_job_reads_as_failed_and_is_refunded(request_image, api_client, tim
     assert get_usage(api_client, "images") == 0
 
 
+def test_job_that_starts_after_the_timeout_calls_no_provider(
+    request_image, working_provider, time_machine
+):
+    request_image()
+    time_machine.move_to(timezone.now() + timedelta(minutes=11))
+
+    generate_word_image(IMAGE_ID)
+
+    assert working_provider.requests == []
+
+
 def test_unreachable_broker_gives_503_and_is_free(request_image, api_client, queue_job):
     queue_job.side_effect = kombu.exceptions.OperationalError
 
