@@ -8,6 +8,7 @@ from django.core.files.base import ContentFile
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
+from wordglass.accounts.services import require_ai_consent
 from wordglass.ai.images import generate_image
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage.services import find_pending_request, finish_metered_request
@@ -21,23 +22,17 @@ UNREFERENCED_IMAGE_RETENTION = timedelta(days=30)
 def run_image_job(*, image_id: UUID) -> None:
     """Generate a pending image, or mark it refused or failed and refund its quota."""
     pending_images = WordImage.objects.filter(id=image_id, status=WordImageStatus.PENDING)
-    image = pending_images.select_related("profile").first()
+    image = pending_images.select_related("profile__account").first()
     if image is None:
         return
     metered_request = find_pending_request(account_id=image.profile.account_id, request_id=image.id)
     if metered_request is None:
         pending_images.update(status=WordImageStatus.FAILED)
         return
-    prompt = build_image_prompt(
-        term=image.term,
-        lang=image.lang,
-        explanation=image.explanation,
-        is_child_safe=not image.profile.is_adult,
-    )
     try:
         finish_metered_request(
             metered_request=metered_request,
-            generate=lambda: generate_image(prompt=prompt),
+            generate=lambda: generate_jpeg(image=image),
             store=lambda jpeg: store_image_file(image_id=image_id, jpeg=jpeg),
         )
     except ApiError as error:
@@ -48,6 +43,18 @@ def run_image_job(*, image_id: UUID) -> None:
     except Exception:
         pending_images.update(status=WordImageStatus.FAILED)
         raise
+
+
+def generate_jpeg(*, image: WordImage) -> bytes:
+    # Consent can be withdrawn while the job waits in the queue.
+    require_ai_consent(account=image.profile.account)
+    prompt = build_image_prompt(
+        term=image.term,
+        lang=image.lang,
+        explanation=image.explanation,
+        is_child_safe=not image.profile.is_adult,
+    )
+    return generate_image(prompt=prompt)
 
 
 def store_image_file(*, image_id: UUID, jpeg: bytes) -> dict[str, Any]:

@@ -164,6 +164,17 @@ def test_job_that_starts_after_the_timeout_calls_no_provider(
     assert working_provider.requests == []
 
 
+def test_queued_job_calls_no_provider_after_consent_is_withdrawn(
+    request_image, api_client, working_provider
+):
+    request_image()
+    api_client.patch("/account", {"aiConsentProvider": None})
+
+    generate_word_image(IMAGE_ID)
+
+    assert working_provider.requests == []
+
+
 def test_unreachable_broker_gives_503_and_is_free(request_image, api_client, queue_job):
     queue_job.side_effect = kombu.exceptions.OperationalError
 
