@@ -6,7 +6,7 @@ import httpx2
 from rest_framework_simplejwt.tokens import AccessToken
 from websockets.sync.client import connect
 
-from tests.integration.waiting import TIMEOUT_SECONDS, wait_until
+from tests.waiting import TIMEOUT_SECONDS, wait_until
 from wordglass.scenes.tests.factories import build_photo
 from wordglass.words.tests.factories import build_explain_request, build_metered_request
 

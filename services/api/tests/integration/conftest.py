@@ -7,8 +7,8 @@ from django.utils import timezone
 
 from tests.integration.client import AppClient
 from tests.integration.deployment import Deployment
-from tests.integration.waiting import wait_until
 from tests.mock_provider import build_reply_response
+from tests.waiting import wait_until
 from wordglass.words.models import WordImage
 from wordglass.words.tests.factories import build_explain_reply
 

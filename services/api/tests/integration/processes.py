@@ -4,7 +4,7 @@ import threading
 
 from django.conf import settings
 
-from tests.integration.waiting import wait_until
+from tests.waiting import wait_until
 
 
 def disable_file_writes():

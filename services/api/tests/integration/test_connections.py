@@ -13,8 +13,8 @@ from tests.integration.client import (
     get_status_and_code,
     receive_event,
 )
-from tests.integration.waiting import wait_until
 from tests.mock_provider import MockResponse, build_content_events
+from tests.waiting import wait_until
 from wordglass.accounts.tests.factories import ProfileFactory
 
 IDLE_SECONDS = 61

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.integration.client import get_status_and_code
-from tests.integration.waiting import wait_until
 from tests.mock_provider import build_image_response
+from tests.waiting import wait_until
 
 
 @pytest.fixture

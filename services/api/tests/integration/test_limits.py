@@ -5,7 +5,7 @@ import pytest
 from django import db
 
 from tests.integration.client import get_status_and_code
-from tests.integration.waiting import TIMEOUT_SECONDS
+from tests.waiting import TIMEOUT_SECONDS
 from wordglass.scenes.tests.factories import build_photo
 from wordglass.usage.tests.factories import UsageCounterFactory
 from wordglass.words.tests.factories import build_change, build_metered_request

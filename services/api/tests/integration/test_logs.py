@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.integration.client import CONTEXT
-from tests.integration.waiting import wait_until
 from tests.mock_provider import build_json_response
 from tests.scenario import create_resources
+from tests.waiting import wait_until
 from wordglass.words.tests.factories import build_change
 
 # The first characters of every JSON web token, and of every JPEG in base64.

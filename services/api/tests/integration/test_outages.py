@@ -2,7 +2,7 @@ import pytest
 from websockets.exceptions import WebSocketException
 
 from tests.integration.client import get_status_and_code, receive_event
-from tests.integration.waiting import wait_until
+from tests.waiting import wait_until
 
 UNAVAILABLE = (503, "service_unavailable")
 

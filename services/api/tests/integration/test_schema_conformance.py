@@ -11,8 +11,8 @@ from schemathesis.specs.openapi.checks import (
 
 from tests.integration.client import PROXY_HEADERS, create_access_token
 from tests.integration.operations import OPENAPI_PATH
-from tests.integration.waiting import TIMEOUT_SECONDS
 from tests.scenario import create_resources
+from tests.waiting import TIMEOUT_SECONDS
 from wordglass.accounts.tests.factories import ProfileFactory
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)

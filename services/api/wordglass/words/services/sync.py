@@ -117,8 +117,16 @@ def store_changes(*, profile: Profile, changes: list[WordChange]) -> list[Reject
         unique_fields=["profile", "word_id"],
         update_fields=["revision", "content", "image_id"],
     )
-    profile.word_images.filter(id__in=deleted_image_ids).delete()
+    delete_images(profile=profile, image_ids=deleted_image_ids)
     return rejected
+
+
+def delete_images(*, profile: Profile, image_ids: list[UUID]) -> None:
+    images = profile.word_images.filter(id__in=image_ids)
+    # The lock waits for a job that is storing a file. delete() reads its rows without one, so it
+    # would see no file name and leave the file behind.
+    list(images.select_for_update())
+    images.delete()
 
 
 def count_free_slots(*, profile: Profile, revision: int, required: int) -> int:
