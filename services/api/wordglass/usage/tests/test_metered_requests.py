@@ -124,6 +124,15 @@ def test_profile_deleted_during_the_call_is_reported(profile):
         )
 
 
+def test_profile_deletion_refunds_only_its_pending_request(profile):
+    execute_request(profile)
+    reserve_request(profile)
+
+    delete_profile(account=profile.account, profile_id=profile.id)
+
+    assert get_usage(profile.account).lookups == 1
+
+
 @pytest.mark.django_db(transaction=True)
 def test_database_connection_is_released_during_the_call(profile):
     result = execute_request(profile, generate=lambda: {"connection": connection.connection})
