@@ -3,6 +3,8 @@ from typing import Any
 from allauth.account.adapter import DefaultAccountAdapter
 from django.utils.translation import gettext_lazy as _
 
+from wordglass.common.database import release_database_connection
+
 
 class AccountAdapter(DefaultAccountAdapter):
     error_messages = {
@@ -13,3 +15,7 @@ class AccountAdapter(DefaultAccountAdapter):
 
     def add_message(self, *args: Any, **kwargs: Any) -> None:
         """Discard allauth's flash messages, which repeat what each page already says."""
+
+    def send_mail(self, *args: Any, **kwargs: Any) -> None:
+        release_database_connection()
+        super().send_mail(*args, **kwargs)

@@ -5,6 +5,7 @@ from wordglass.accounts.models import Account, Plan
 from wordglass.accounts.services import lock_account
 from wordglass.billing.models import Purchase
 from wordglass.billing.verifiers import load_purchase_verifier
+from wordglass.common.database import release_database_connection
 from wordglass.common.errors import ApiError, ErrorCode
 
 
@@ -13,6 +14,7 @@ def apply_purchase(*, account: Account, purchase_token: str) -> Account:
     verifier = load_purchase_verifier()
     if verifier is None:
         raise ApiError(ErrorCode.PURCHASES_UNAVAILABLE)
+    release_database_connection()
     verified_purchase = verifier.verify_purchase(purchase_token)
     if verified_purchase is None or verified_purchase.expires_at <= timezone.now():
         raise ApiError(ErrorCode.PURCHASE_INVALID)

@@ -9,7 +9,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.conf import settings
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import ValidationError
@@ -22,6 +22,7 @@ from wordglass.accounts.services import (
     require_ai_consent,
     require_writable_profile,
 )
+from wordglass.common.database import release_database_connection
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage import quotas
 from wordglass.usage.models import MeteredRequest, Quota, UsageCounter
@@ -106,9 +107,7 @@ def finish_metered_request(
     store: Callable[[ValueT], Result],
 ) -> Result:
     """Run `generate` without a database connection, then `store` in the charging transaction."""
-    if not connection.in_atomic_block:
-        # Returns the connection to the pool; Django would hold it for the whole provider call.
-        connection.close()
+    release_database_connection()
     try:
         value = generate()
         with transaction.atomic():

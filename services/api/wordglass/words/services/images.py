@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from wordglass.accounts.models import Account, Profile
 from wordglass.accounts.services import lock_account
+from wordglass.common.database import release_database_connection
 from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.usage.models import Quota
 from wordglass.usage.services import (
@@ -63,6 +64,7 @@ def read_image_content(*, account: Account, image_id: UUID) -> bytes:
     image = get_image(account=account, image_id=image_id)
     if image.status != WordImageStatus.READY:
         raise ApiError(ErrorCode.NOT_FOUND, f"Image {image_id} has status {image.status}.")
+    release_database_connection()
     with image.file.open("rb") as image_file:
         content: bytes = image_file.read()
     return content
