@@ -10,9 +10,7 @@ from django.contrib.auth.decorators import login_required
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, HttpResponseRedirect
 from django.shortcuts import redirect, render
 from django.urls import reverse
-from django.utils.decorators import method_decorator
 from django.utils.translation import gettext as _
-from django.views.decorators.cache import never_cache
 from django.views.generic import FormView
 
 from wordglass.accounts.authentication import get_request_account
@@ -38,7 +36,6 @@ class AppRedirect(HttpResponseRedirect):
     allowed_schemes = [*HttpResponseRedirect.allowed_schemes, "wordglass"]
 
 
-@method_decorator(never_cache, name="dispatch")
 class AuthorizeView(RequestedLanguageMixin):
     language_parameter = "ui_locales"
 
@@ -81,7 +78,6 @@ class CodeView(ConfirmLoginCodeView):
         return response
 
 
-@never_cache
 @login_required
 def complete_sign_in(request: HttpRequest) -> HttpResponse:
     """Continue whatever the sign-in was started for."""
@@ -103,7 +99,6 @@ def complete_sign_in(request: HttpRequest) -> HttpResponse:
     return render(request, "account/restart_sign_in.html", status=400)
 
 
-@method_decorator(never_cache, name="dispatch")
 class AccountDeletionView(RequestedLanguageMixin, FormView[AccountDeletionForm]):
     form_class = AccountDeletionForm
     template_name = "account/delete_account.html"

@@ -82,8 +82,7 @@ class ImageContentView(APIView):
     )
     def get(self, request: Request, image_id: UUID) -> HttpResponse:
         content = read_image_content(account=get_request_account(request), image_id=image_id)
-        # The app keeps its own file and deletes it with the word, so no cache may keep a copy.
-        return HttpResponse(content, "image/jpeg", headers={"Cache-Control": "no-store"})
+        return HttpResponse(content, "image/jpeg")
 
 
 class WordSyncView(APIView):
