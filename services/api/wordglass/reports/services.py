@@ -30,6 +30,9 @@ def create_report(*, profile: Profile, fields: Mapping[str, Any]) -> Report:
             )
         case ReportContentType.IMAGE:
             image = get_image(account=profile.account, image_id=fields["image_id"])
+            # The copy must be deleted with the profile that the image belongs to.
+            if image.profile_id != profile.id:
+                raise ApiError(ErrorCode.NOT_FOUND, f"Image {image.id} was not found.")
             report.content = model_to_dict(image, fields=["term", "lang", "explanation"])
             report.image_jpeg = read_image_content(account=profile.account, image_id=image.id)
         case ReportContentType.TUTOR_MESSAGE:

@@ -2,7 +2,11 @@ import pytest
 
 from tests.scenario import create_resources
 from wordglass.reports.models import Report
-from wordglass.words.tests.factories import build_explain_request, build_synced_word
+from wordglass.words.tests.factories import (
+    WordImageFactory,
+    build_explain_request,
+    build_synced_word,
+)
 
 QUEUE_PATH = "/admin/reports/report/"
 
@@ -76,6 +80,12 @@ def test_content_of_another_account_is_not_found(other_profile, send_report, con
     response = send_report(content_type, imageId=other_ids.image, messageId=other_ids.message)
 
     assert response.status_code == 404
+
+
+def test_image_of_another_profile_is_not_found(account, send_report):
+    image = WordImageFactory(profile__account=account)
+
+    assert send_report("image", imageId=image.id).status_code == 404
 
 
 def test_queue_lists_open_reports_first(staff_client, send_report):
