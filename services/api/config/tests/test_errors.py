@@ -49,6 +49,12 @@ def test_body_that_is_not_a_json_object_gets_400(api_client, body):
     assert get_status_and_code(response) == (400, "invalid_input")
 
 
+def test_charset_that_is_not_a_text_encoding_gets_400(api_client):
+    response = api_client.generic("POST", "/profiles", b"{}", "application/json; charset=hex")
+
+    assert get_status_and_code(response) == (400, "invalid_input")
+
+
 def test_nested_messages_are_grouped_by_top_level_field():
     detail = {"changes": [{}, {"id": ["Invalid."]}]}
 
