@@ -19,7 +19,7 @@ from wordglass.accounts.tokens import create_session_tokens
 from wordglass.common.serializers import validate_input
 from wordglass.common.views import PublicApiView
 from wordglass.usage.quotas import get_current_counter
-from wordglass.usage.services import get_account_summary
+from wordglass.usage.services.summary import get_account_summary
 
 
 class DevSessionSerializer(serializers.Serializer[None]):

@@ -18,7 +18,7 @@ from wordglass.accounts.serializers import (
 )
 from wordglass.common.serializers import validate_input
 from wordglass.common.views import PublicApiView
-from wordglass.usage.services import get_account_summary
+from wordglass.usage.services.summary import get_account_summary
 
 
 class SessionView(PublicApiView):

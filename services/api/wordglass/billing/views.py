@@ -8,7 +8,7 @@ from wordglass.accounts.serializers import AccountSerializer
 from wordglass.billing.serializers import PurchaseSerializer
 from wordglass.billing.services import apply_purchase
 from wordglass.common.serializers import validate_input
-from wordglass.usage.services import get_account_summary
+from wordglass.usage.services.summary import get_account_summary
 
 
 class PurchaseView(APIView):

@@ -12,7 +12,7 @@ from wordglass.scenes.analysis import Analysis, analyse_photo
 from wordglass.scenes.models import Scene, SceneObject
 from wordglass.scenes.photos import InvalidPhotoError, prepare_photo
 from wordglass.usage.models import Quota
-from wordglass.usage.services import execute_metered_request
+from wordglass.usage.services.metering import execute_metered_request
 from wordglass.vocabulary.replies import TutorMessageReply
 
 

@@ -13,7 +13,7 @@ from wordglass.tutor.payloads import build_opening_payload, build_turn_payload
 from wordglass.tutor.replies import OpeningReply, TurnReply
 from wordglass.tutor.scoring import build_score
 from wordglass.usage.models import Quota
-from wordglass.usage.services import execute_metered_request
+from wordglass.usage.services.metering import execute_metered_request
 from wordglass.vocabulary.partials import create_partial_reply_handler
 from wordglass.vocabulary.replies import TutorMessageReply
 

@@ -5,7 +5,7 @@ from django.dispatch import receiver
 
 from wordglass.accounts.models import Profile
 from wordglass.usage.models import MeteredRequest
-from wordglass.usage.services import refund_metered_request
+from wordglass.usage.services.metering import refund_metered_request
 
 
 @receiver(pre_delete, sender=Profile)

@@ -2,7 +2,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from wordglass.usage.models import MeteredRequest
-from wordglass.usage.services import refund_metered_request
+from wordglass.usage.services.metering import refund_metered_request
 
 
 @shared_task

@@ -1,11 +1,8 @@
 import uuid
 
 from wordglass.usage.models import Quota
-from wordglass.usage.services import (
-    execute_metered_request,
-    get_account_summary,
-    reserve_metered_request,
-)
+from wordglass.usage.services.metering import execute_metered_request, reserve_metered_request
+from wordglass.usage.services.summary import get_account_summary
 
 REQUEST_ID = uuid.UUID(int=1)
 

@@ -10,7 +10,7 @@ from wordglass.accounts.services import delete_profile
 from wordglass.accounts.tests.factories import ProfileFactory
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage.models import MeteredRequest, Quota
-from wordglass.usage.services import finish_metered_request, refund_metered_request
+from wordglass.usage.services.metering import finish_metered_request, refund_metered_request
 from wordglass.usage.tasks import purge_metered_requests
 from wordglass.usage.tests.factories import UsageCounterFactory
 from wordglass.usage.tests.metering import REQUEST_ID, execute_request, get_usage, reserve_request

@@ -8,7 +8,8 @@ from hypothesis import strategies as st
 from wordglass.accounts.services import update_account
 from wordglass.accounts.tests.factories import ProfileFactory
 from wordglass.usage.quotas import get_reset_time
-from wordglass.usage.services import get_account_summary, refund_metered_request
+from wordglass.usage.services.metering import refund_metered_request
+from wordglass.usage.services.summary import get_account_summary
 from wordglass.usage.tests.metering import execute_request, get_usage, reserve_request
 
 pytestmark = pytest.mark.django_db

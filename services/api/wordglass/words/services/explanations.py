@@ -11,7 +11,7 @@ from wordglass.accounts.models import Profile
 from wordglass.common.choices import AgeBand, Level
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage.models import Quota
-from wordglass.usage.services import execute_metered_request
+from wordglass.usage.services.metering import execute_metered_request
 from wordglass.vocabulary.entries import WordEntry, build_example
 from wordglass.vocabulary.grammar import PartOfSpeech
 from wordglass.vocabulary.partials import PartialReplyHandler, create_partial_reply_handler

@@ -11,7 +11,7 @@ from django.utils import timezone
 from wordglass.accounts.services import require_ai_consent
 from wordglass.ai.images import generate_image
 from wordglass.common.errors import ApiError, ErrorCode
-from wordglass.usage.services import find_pending_request, finish_metered_request
+from wordglass.usage.services.metering import find_pending_request, finish_metered_request
 from wordglass.words.completions import build_image_prompt
 from wordglass.words.models import SavedWord, WordImage, WordImageStatus
 

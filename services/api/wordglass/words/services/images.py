@@ -8,7 +8,7 @@ from wordglass.accounts.services import lock_account
 from wordglass.common.database import release_database_connection
 from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.usage.models import Quota
-from wordglass.usage.services import (
+from wordglass.usage.services.metering import (
     IMAGE_REQUEST_TIMEOUT,
     refund_metered_request,
     reserve_metered_request,

@@ -4,7 +4,7 @@ from uuid import UUID
 from wordglass.accounts.models import Profile
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage.models import Quota
-from wordglass.usage.services import execute_metered_request
+from wordglass.usage.services.metering import execute_metered_request
 from wordglass.vocabulary.text import find_fragment, is_valid_term
 from wordglass.words.completions import request_suggestions
 from wordglass.words.replies import SuggestInput

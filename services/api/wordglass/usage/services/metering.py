@@ -2,19 +2,17 @@
 
 import json
 from collections.abc import Callable, Mapping
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import ValidationError
 
-from wordglass.accounts.models import PROFILE_LIMITS, Account, Plan, Profile
+from wordglass.accounts.models import Account, Profile
 from wordglass.accounts.services import (
     get_profile,
     lock_account,
@@ -25,7 +23,7 @@ from wordglass.accounts.services import (
 from wordglass.common.database import release_database_connection
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage import quotas
-from wordglass.usage.models import MeteredRequest, Quota, UsageCounter
+from wordglass.usage.models import MeteredRequest, Quota
 
 ValueT = TypeVar("ValueT")
 Result = dict[str, Any]
@@ -164,28 +162,3 @@ def hash_parameters(parameters: object) -> str:
     # Keyed, because a plain hash of a single word can be reversed with a dictionary.
     serialized = json.dumps(parameters, sort_keys=True, default=str)
     return salted_hmac(__name__, serialized, algorithm="sha256").hexdigest()
-
-
-@dataclass(frozen=True)
-class AccountSummary:
-    account: Account
-    limits: Mapping[str, int]
-    usage: UsageCounter
-    resets_at: datetime
-    pro_limits: Mapping[str, int]
-    pro_profile_limit: int
-    ai_provider_name: str
-
-
-def get_account_summary(*, account: Account) -> AccountSummary:
-    refund_expired_requests(account=account)
-    counter = quotas.get_current_counter(account=account)
-    return AccountSummary(
-        account=account,
-        limits=quotas.DAILY_LIMITS[account.effective_plan],
-        usage=counter,
-        resets_at=quotas.get_reset_time(day=counter.day, time_zone=account.time_zone),
-        pro_limits=quotas.DAILY_LIMITS[Plan.PRO],
-        pro_profile_limit=PROFILE_LIMITS[Plan.PRO],
-        ai_provider_name=settings.AI_PROVIDER_NAME,
-    )
