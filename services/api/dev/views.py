@@ -54,9 +54,7 @@ class DevSessionView(PublicApiView):
 class DevAccountView(APIView):
     def patch(self, request: Request) -> Response:
         """Set the plan, today's usage, or both."""
-        serializer = DevAccountSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        fields = serializer.validated_data
+        fields = validate_input(DevAccountSerializer, request.data, is_partial=True)
         account = get_request_account(request)
         if "plan" in fields:
             account = set_plan(account, fields["plan"])

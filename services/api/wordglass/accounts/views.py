@@ -105,12 +105,10 @@ class ProfileView(APIView):
     )
     def patch(self, request: Request, profile_id: UUID) -> Response:
         """Change a writable profile."""
-        serializer = ProfileSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
         profile = services.update_profile(
             account=get_request_account(request),
             profile_id=profile_id,
-            changes=serializer.validated_data,
+            changes=validate_input(ProfileSerializer, request.data, is_partial=True),
         )
         return Response(ProfileSerializer(profile).data)
 

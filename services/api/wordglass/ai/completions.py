@@ -18,7 +18,7 @@ from wordglass.common.errors import ApiError, ErrorCode
 logger = logging.getLogger(__name__)
 
 ReplyT = TypeVar("ReplyT", bound=pydantic.BaseModel)
-PartialReplyCallback = Callable[[dict[str, Any]], None]
+PartialReplyHandler = Callable[[dict[str, Any]], None]
 
 ATTEMPT_COUNT = 2
 
@@ -30,7 +30,7 @@ def request_completion(
     payload: Mapping[str, object],
     reply_model: type[ReplyT],
     jpeg: bytes | None = None,
-    on_partial: PartialReplyCallback | None = None,
+    on_partial: PartialReplyHandler | None = None,
 ) -> ReplyT:
     """Return the provider's validated reply, retrying a malformed one once, or raise ApiError.
 
@@ -73,7 +73,7 @@ async def request_with_retry(
     task_name: str,
     body: Mapping[str, object],
     reply_model: type[ReplyT],
-    on_partial: PartialReplyCallback | None,
+    on_partial: PartialReplyHandler | None,
 ) -> ReplyT:
     async with connect_provider(
         base_url=settings.AI_BASE_URL,
@@ -92,7 +92,7 @@ async def request_reply(
     client: openai.AsyncOpenAI,
     body: Mapping[str, object],
     reply_model: type[ReplyT],
-    on_partial: PartialReplyCallback | None,
+    on_partial: PartialReplyHandler | None,
 ) -> ReplyT:
     def report_content(content: str) -> None:
         if on_partial:

@@ -2,11 +2,10 @@
 
 from pathlib import Path
 
-from wordglass.ai.completions import request_completion
+from wordglass.ai.completions import PartialReplyHandler, request_completion
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.tutor.replies import OpeningInput, OpeningReply, TurnInput, TurnReply
 from wordglass.vocabulary.instructions import TUTOR_MESSAGE_PROMPT_PATH, read_instructions
-from wordglass.vocabulary.partials import PartialReplyHandler
 
 PROMPT_DIRECTORY = Path(__file__).parent / "prompts"
 OPENING_INSTRUCTIONS = read_instructions(

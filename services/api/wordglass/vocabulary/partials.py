@@ -1,10 +1,8 @@
-from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
+from wordglass.ai.completions import PartialReplyHandler
 from wordglass.events.publisher import PartialTextPublisher
-
-PartialReplyHandler = Callable[[dict[str, Any]], None]
 
 
 def create_partial_reply_handler(

@@ -4,10 +4,9 @@ import hashlib
 import json
 from pathlib import Path
 
-from wordglass.ai.completions import request_completion
+from wordglass.ai.completions import PartialReplyHandler, request_completion
 from wordglass.common.choices import Language
 from wordglass.vocabulary.instructions import read_instructions
-from wordglass.vocabulary.partials import PartialReplyHandler
 from wordglass.words.replies import ExplainInput, ExplainReply, SuggestInput, SuggestReply
 
 PROMPT_DIRECTORY = Path(__file__).parent / "prompts"

@@ -10,7 +10,6 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
-from rest_framework.exceptions import ValidationError
 
 from wordglass.accounts.models import Account, Profile
 from wordglass.accounts.services import (
@@ -21,7 +20,7 @@ from wordglass.accounts.services import (
     require_writable_profile,
 )
 from wordglass.common.database import release_database_connection
-from wordglass.common.errors import ApiError, ErrorCode
+from wordglass.common.errors import ApiError, ErrorCode, ReusedRequestIdError
 from wordglass.usage import quotas
 from wordglass.usage.models import MeteredRequest, Quota
 
@@ -82,7 +81,7 @@ def reserve_metered_request(
             expires_at=timezone.now() + timeout,
         )
     if previous_request.parameters_hash != parameters_hash:
-        raise ValidationError({"request_id": ["The value was used with different parameters."]})
+        raise ReusedRequestIdError
     if not previous_request.is_completed:
         raise ApiError(ErrorCode.REQUEST_IN_PROGRESS)
     return previous_request

@@ -4,18 +4,11 @@ import pytest
 from django.urls import reverse
 
 from wordglass.accounts.models import Account
-from wordglass.accounts.tests.factories import AccountFactory
 from wordglass.scenes.tests.factories import SceneFactory
 from wordglass.tutor.tests.factories import ConversationFactory
 from wordglass.words.tests.factories import WordImageFactory
 
 PAGE_NAMES = ["words_savedword", "words_wordimage", "scenes_scene", "tutor_conversation"]
-
-
-@pytest.fixture
-def staff_client(client, db):
-    client.force_login(AccountFactory(is_staff=True, is_superuser=True))
-    return client
 
 
 @pytest.fixture

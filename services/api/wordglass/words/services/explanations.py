@@ -8,13 +8,14 @@ from django.conf import settings
 from django.core.cache import cache
 
 from wordglass.accounts.models import Profile
+from wordglass.ai.completions import PartialReplyHandler
 from wordglass.common.choices import AgeBand, Level
 from wordglass.common.errors import ApiError, ErrorCode
 from wordglass.usage.models import Quota
 from wordglass.usage.services.metering import execute_metered_request
 from wordglass.vocabulary.entries import WordEntry, build_example
 from wordglass.vocabulary.grammar import PartOfSpeech
-from wordglass.vocabulary.partials import PartialReplyHandler, create_partial_reply_handler
+from wordglass.vocabulary.partials import create_partial_reply_handler
 from wordglass.words.completions import EXPLAIN_PROMPT_VERSION, request_explanation
 from wordglass.words.replies import ExplainInput, ExplainReply
 
