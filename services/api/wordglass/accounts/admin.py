@@ -1,10 +1,12 @@
 from typing import Any
 
-import allauth.account.admin  # noqa: F401 (registers the page that is removed below)
+import allauth.account.admin  # noqa: F401 (registers a page that is removed below)
+import rest_framework_simplejwt.token_blacklist.admin  # noqa: F401 (likewise)
 from allauth.account.decorators import secure_admin_login
 from allauth.account.models import EmailAddress
 from django.contrib import admin
 from django.http import HttpRequest
+from rest_framework_simplejwt.token_blacklist.models import BlacklistedToken, OutstandingToken
 
 from wordglass.accounts.authentication import get_request_account
 from wordglass.accounts.models import Account
@@ -14,6 +16,8 @@ admin.site.site_title = "Wordglass"
 admin.site.site_url = None
 # An account has one address, which the account page shows.
 admin.site.unregister(EmailAddress)
+# Deleting a blacklist row would make a revoked refresh token valid again.
+admin.site.unregister([BlacklistedToken, OutstandingToken])
 # Staff have no passwords; they sign in with an emailed code.
 admin.site.login = secure_admin_login(admin.site.login)  # type: ignore[method-assign]
 

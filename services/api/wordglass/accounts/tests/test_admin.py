@@ -39,6 +39,10 @@ def test_staff_can_find_an_account(staff_client, account):
     assert f"/{account.id}/change/" in response.text
 
 
+def test_staff_have_no_page_for_revoked_tokens(staff_client):
+    assert staff_client.get("/admin/token_blacklist/blacklistedtoken/").status_code == 404
+
+
 def test_staff_can_grant_pro(staff_client, account, api_client):
     change_account(staff_client, account)
 
