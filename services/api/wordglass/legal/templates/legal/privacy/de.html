@@ -21,6 +21,9 @@
       etwa eine Stunde mit deinem Konto verknüpft, damit ein erneuter Versuch nichts kostet.
       Serverprotokolle enthalten IP-Adressen, aber keine Texte oder Fotos von dir. Diese Webseiten
       nutzen Cookies nur für Anmeldung und Sprache.</p>
+    <p>Die Erklärung zu einem Wort, das du eintippst, bleibt 30 Tage ohne Bezug zu deinem Konto
+      gespeichert und wird anderen angezeigt, die dasselbe Wort eintippen. Inhalte, die du meldest,
+      liest unser Team.</p>
   </section>
   <section>
     <h2>Was auf deinem Handy bleibt</h2>

@@ -18,6 +18,9 @@
       your account for about an hour, so that trying again is free. Server logs hold IP addresses,
       but none of your text or photos. These web pages use cookies only for sign-in and
       language.</p>
+    <p>The explanation of a word that you type is kept for 30 days, with no link to your account,
+      and shown to other readers who type the same word. Our staff read the content that you
+      report.</p>
   </section>
   <section>
     <h2>What stays on your phone</h2>

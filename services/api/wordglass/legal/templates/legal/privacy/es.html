@@ -19,6 +19,9 @@
       de la IA quedan vinculadas a tu cuenta durante una hora aproximadamente, para que reintentar
       sea gratis. Los registros del servidor contienen direcciones IP, pero no tus textos ni tus
       fotos. Estas páginas web solo usan cookies para el inicio de sesión y el idioma.</p>
+    <p>La explicación de una palabra que escribes se guarda 30 días, sin vínculo con tu cuenta, y se
+      muestra a quienes escriban la misma palabra. Nuestro equipo lee el contenido que
+      denuncias.</p>
   </section>
   <section>
     <h2>Qué se queda en tu teléfono</h2>

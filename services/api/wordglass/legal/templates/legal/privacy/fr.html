@@ -21,6 +21,9 @@
       réponses de l’IA restent liées à ton compte environ une heure, pour qu’un nouvel essai soit
       gratuit. Les journaux du serveur contiennent des adresses IP, mais ni tes textes ni tes
       photos. Ces pages web n’utilisent des cookies que pour la connexion et la langue.</p>
+    <p>L’explication d’un mot que tu saisis est conservée 30 jours, sans lien avec ton compte, et
+      montrée aux personnes qui saisissent le même mot. Notre équipe lit les contenus que tu
+      signales.</p>
   </section>
   <section>
     <h2>Ce qui reste sur ton téléphone</h2>

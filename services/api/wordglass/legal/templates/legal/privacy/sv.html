@@ -20,6 +20,9 @@
       kopplade till ditt konto i ungefär en timme, så att det är gratis att försöka igen.
       Serverloggar innehåller IP-adresser, men inga av dina texter eller foton. De här webbsidorna
       använder kakor bara för inloggning och språk.</p>
+    <p>Förklaringen av ett ord som du skriver in sparas i 30 dagar, utan koppling till ditt konto,
+      och visas för andra som skriver in samma ord. Vår personal läser det innehåll som du
+      rapporterar.</p>
   </section>
   <section>
     <h2>Det här stannar i din telefon</h2>

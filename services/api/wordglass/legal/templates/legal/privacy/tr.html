@@ -19,6 +19,8 @@
       denemek ücretsiz olsun diye yaklaşık bir saat hesabına bağlı kalır. Sunucu kayıtlarında IP
       adresleri bulunur; metinlerin ve fotoğrafların bulunmaz. Bu web sayfaları çerezleri yalnızca
       giriş ve dil için kullanır.</p>
+    <p>Yazdığın bir kelimenin açıklaması, hesabınla ilişkilendirilmeden 30 gün saklanır ve aynı
+      kelimeyi yazan diğer okurlara gösterilir. Bildirdiğin içerikleri ekibimiz okur.</p>
   </section>
   <section>
     <h2>Neler telefonunda kalır</h2>
