@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { act, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { renderScreen } from '../../testing/renderScreen';
 import { Button } from '../buttons/Button';
@@ -46,4 +46,17 @@ test('dismisses the keyboard of the screen below', () => {
   renderScreen(<Sheet label="Word">{null}</Sheet>);
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('scrolls to its end on a resize when isPinnedToEnd is set', () => {
+  renderScreen(
+    <Sheet label="Report" isPinnedToEnd>
+      {null}
+    </Sheet>,
+  );
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+
+  fireEvent(scrollView, 'layout');
+
+  expect(scrollView.instance.scrollToEnd).toHaveBeenCalled();
 });

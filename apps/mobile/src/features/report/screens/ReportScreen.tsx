@@ -31,6 +31,7 @@ export function ReportScreen() {
   const subject = useRouteParams<'Report'>();
   const [reason, setReason] = useState<Reason>();
   const [comment, setComment] = useState('');
+  const [isCommentFocused, setIsCommentFocused] = useState(false);
   const [isReasonMissing, setIsReasonMissing] = useState(false);
 
   const { mutate, error, isPending, isSuccess } = useMutation({
@@ -57,6 +58,7 @@ export function ReportScreen() {
     <Sheet
       label={title}
       canDragToClose={!hasUnsentComment}
+      isPinnedToEnd={isCommentFocused}
       footer={<Button label={t('send')} isLoading={isPending} onPress={sendReport} />}
     >
       <Text role="heading" variant="heading">
@@ -75,6 +77,8 @@ export function ReportScreen() {
         label={t('comment')}
         value={comment}
         onChangeText={setComment}
+        onFocus={() => setIsCommentFocused(true)}
+        onBlur={() => setIsCommentFocused(false)}
         maxLength={MAX_COMMENT_LENGTH}
         multiline
       />
