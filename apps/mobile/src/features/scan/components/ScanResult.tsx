@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,8 @@ export function ScanResult({ photo, onClose }: Props) {
   const { t } = useTranslation('scan');
   const navigation = useNavigation();
   const [language, setLanguage] = useWordLanguage();
-  const { status, page, savedTokens, retryRecognition } = useScannedPage(photo, language);
+  const { status, page, savedTerms, retryRecognition } = useScannedPage(photo, language);
+  const savedTokens = useMemo(() => new Set(savedTerms.keys()), [savedTerms]);
   const [isTextView, setIsTextView] = useState(false);
   const [selectedToken, setSelectedToken] = useState<PageToken>();
   useAndroidBackButton(onClose);
@@ -43,7 +44,7 @@ export function ScanResult({ photo, onClose }: Props) {
     page,
     savedTokens,
     selectedToken,
-    onTokenPress: (token: PageToken) => openToken('WordDetail', token),
+    onTokenPress: (token: PageToken) => openToken('WordDetail', savedTerms.get(token) ?? token),
     onTokenLongPress: (token: PageToken) => openToken('TermEditor', token),
   };
 
@@ -77,8 +78,8 @@ export function ScanResult({ photo, onClose }: Props) {
           key={language}
           page={page}
           language={language}
-          savedCount={savedTokens.size}
-          onTokenPress={pageProps.onTokenPress}
+          savedCount={new Set(savedTerms.values()).size}
+          onTokenPress={(token) => openToken('WordDetail', token)}
           onNextPage={onClose}
         />
       ) : (

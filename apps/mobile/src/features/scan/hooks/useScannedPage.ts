@@ -2,21 +2,23 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { usePorts, type Photo } from '../../../ports';
-import { useWordIndex } from '../../../stores/savedWords';
+import { useSavedWords, useWordIndex } from '../../../stores/savedWords';
 import { parsePage } from '../../../text/parsePage';
 import type { Language, PageToken, ParsedPage } from '../../../text/types';
+import { findSavedTerms } from '../findSavedTerms';
 
 type ScannedPage = {
   status: 'recognizing' | 'failed' | 'noText' | 'ready';
   page: ParsedPage;
-  /** The tokens that match a saved term or lemma. */
-  savedTokens: ReadonlySet<PageToken>;
+  /** Maps a token to the saved word or phrase that it is part of. */
+  savedTerms: ReadonlyMap<PageToken, PageToken>;
   retryRecognition: () => void;
 };
 
 /** Recognize `photo` once, and parse the result again whenever `language` changes. */
 export function useScannedPage(photo: Photo, language: Language): ScannedPage {
   const { textRecognition } = usePorts();
+  const words = useSavedWords();
   const wordIndex = useWordIndex();
   const {
     data: blocks,
@@ -32,9 +34,9 @@ export function useScannedPage(photo: Photo, language: Language): ScannedPage {
     refetchOnWindowFocus: false,
   });
   const page = useMemo(() => parsePage(blocks ?? [], language), [blocks, language]);
-  const savedTokens = useMemo(
-    () => new Set(page.tokens.filter(({ text }) => wordIndex.findByTerm(language, text).length)),
-    [page, language, wordIndex],
+  const savedTerms = useMemo(
+    () => findSavedTerms(page, language, { words, wordIndex }),
+    [page, language, words, wordIndex],
   );
 
   function getStatus(): ScannedPage['status'] {
@@ -43,5 +45,5 @@ export function useScannedPage(photo: Photo, language: Language): ScannedPage {
     return page.tokens.length > 0 ? 'ready' : 'noText';
   }
 
-  return { status: getStatus(), page, savedTokens, retryRecognition: () => void refetch() };
+  return { status: getStatus(), page, savedTerms, retryRecognition: () => void refetch() };
 }
