@@ -103,6 +103,19 @@ test('a new situation closes the conversation for one turn', async ({ app, page,
   expect((await api.getAccount()).usage.turns).toBe(2);
 });
 
+test('the last message stays in view when the list gets shorter', async ({ app, page, t }) => {
+  const { scenes } = await app.open({ scenes: ['desk'] });
+  await openChat(page, t, scenes[0]);
+  await sendReply(page, t, REPLY);
+  await expect(getScoreCards(page, t)).toHaveCount(1);
+  const lastHintButton = page.getByRole('button', { name: 'Hint' }).last();
+  await expect(lastHintButton).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 540 });
+
+  await expect(lastHintButton).toBeInViewport({ ratio: 1 });
+});
+
 test('a conversation of 500 messages opens at its end', async ({ app, page, t }) => {
   const { api, scenes } = await app.open({ scenes: ['desk'] });
   const { userMessage, tutorMessage } = await api.sendReply(scenes[0], REPLY);

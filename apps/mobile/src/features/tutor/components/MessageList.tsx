@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import type { Scene } from '../../../api/types';
 import { Illustration, Text } from '../../../components';
@@ -49,11 +49,26 @@ function RowContent({ scene, row }: { scene: Scene; row: ChatRow }) {
 
 export function MessageList({ scene, rows, footer }: Props) {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const isNearEndRef = useRef(true);
   const shouldShowEnd = rows.at(-1)?.type === 'typing' || footer !== undefined;
   // The list follows new rows only while it is near its end, but a sent reply or footer is always shown.
   useEffect(() => {
     if (shouldShowEnd) listRef.current?.scrollToEnd({ animated: true });
   }, [shouldShowEnd]);
+
+  function trackPosition({
+    contentSize,
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isNearEndRef.current = distanceFromEnd < layoutMeasurement.height;
+  }
+
+  // The keyboard, a notice or a longer draft shortens the list, which would hide the current task.
+  function keepEndVisible(): void {
+    if (isNearEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <FlashList
@@ -69,6 +84,8 @@ export function MessageList({ scene, rows, footer }: Props) {
       ListHeaderComponent={Introduction}
       ListFooterComponent={<View style={styles.row}>{footer}</View>}
       maintainVisibleContentPosition={CHAT_SCROLLING}
+      onScroll={({ nativeEvent }) => trackPosition(nativeEvent)}
+      onLayout={keepEndVisible}
       keyboardShouldPersistTaps="handled"
     />
   );
