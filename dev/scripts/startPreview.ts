@@ -1,7 +1,20 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { prepareBackend } from './backend';
 import { preparePreview, PREVIEW_DIRECTORY } from './expo';
 import { requireFreePorts, runServices } from './processes';
 import { DEV_SETTINGS, getLoopbackUrl } from './settings';
+
+const POLL_INTERVAL_MS = 250;
+
+async function waitForResponse(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => undefined))?.ok) await setTimeout(POLL_INTERVAL_MS);
+}
+
+async function printUrlWhenReady(previewUrl: string, apiUrl: string): Promise<void> {
+  await Promise.all([previewUrl, `${apiUrl}/health`].map(waitForResponse));
+  console.log(`\nOpen ${previewUrl} in a browser. Ctrl-C stops everything.\n`);
+}
 
 async function main(): Promise<void> {
   const { apiPort, previewPort, providerPort } = DEV_SETTINGS;
@@ -18,7 +31,7 @@ async function main(): Promise<void> {
     env: preparePreview(DEV_SETTINGS),
   };
 
-  console.log(`\nOpen ${getLoopbackUrl(previewPort)} in a browser. Ctrl-C stops everything.\n`);
+  void printUrlWhenReady(getLoopbackUrl(previewPort), getLoopbackUrl(apiPort));
   await runServices([...backend, preview]);
 }
 

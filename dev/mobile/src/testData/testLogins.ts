@@ -20,14 +20,14 @@ async function signInToFreeAccount(): Promise<SessionTokens> {
 
 export const TEST_LOGINS: TestLogin[] = [
   {
-    title: 'Pro family',
-    description: 'Three readers, with words and scenes',
-    signIn: signInToProFamily,
-  },
-  {
     title: 'Free account',
     description: 'One reader who is learning French',
     signIn: signInToFreeAccount,
+  },
+  {
+    title: 'Pro family',
+    description: 'Words, scenes and a child, so you set a PIN',
+    signIn: signInToProFamily,
   },
   {
     title: 'New account',
