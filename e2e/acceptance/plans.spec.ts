@@ -1,6 +1,7 @@
 import { expect, test } from '../support';
 import { getProfileTile, openPlans } from '../support/accountScreens';
 import { getButton, getHeading } from '../support/controls';
+import { submitLookup, waitForEntry } from '../support/lookup';
 
 test('upgrading makes a read-only profile writable', async ({ app, page }) => {
   await app.open({ profiles: [{}, { name: 'Jonas' }], activeProfileIndex: null });
@@ -12,6 +13,19 @@ test('upgrading makes a read-only profile writable', async ({ app, page }) => {
   await getButton(page, 'Back').click();
 
   await expect(getProfileTile(page, 'Jonas')).not.toContainText('Read-only');
+});
+
+test('a lookup that the quota refused continues after upgrading', async ({ app, page, t }) => {
+  await app.open({ usage: { lookups: 20 } });
+  await submitLookup(page, t, 'écluse');
+
+  await getButton(page, 'See plans').click();
+  await getButton(page, /^Upgrade/).click();
+  await expect(getHeading(page, 'Pro plan')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Retry').click();
+
+  await waitForEntry(page, t);
 });
 
 test('a purchase that the server did not receive is sent at the next launch', async ({

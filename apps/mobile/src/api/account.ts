@@ -1,6 +1,6 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import { getSession, useAccountId } from '../stores/session';
+import { getSession, useAccountId, useSessionStore } from '../stores/session';
 import { apiClient } from './client';
 import { queryClient, queryPersister, setPersistedQueryData } from './queryClient';
 import type { components } from './schema';
@@ -17,12 +17,22 @@ async function fetchAccount(): Promise<Account> {
   return response.data;
 }
 
-export function useAccount(): UseQueryResult<Account> {
-  return useQuery({
-    queryKey: getAccountKey(useAccountId()),
+function getAccountQueryOptions(accountId: string) {
+  return {
+    queryKey: getAccountKey(accountId),
     queryFn: fetchAccount,
     persister: queryPersister.persisterFn,
-  });
+  };
+}
+
+export function useAccount(): UseQueryResult<Account> {
+  return useQuery(getAccountQueryOptions(useAccountId()));
+}
+
+/** Observe the account without fetching it. Return undefined when signed out. */
+export function useCachedAccount(): Account | undefined {
+  const accountId = useSessionStore(({ session }) => session?.accountId ?? '');
+  return useQuery({ ...getAccountQueryOptions(accountId), enabled: false }).data;
 }
 
 /** Return today's count of `quota`. A cached `account` can be from before the last reset. */

@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { storeAccount } from '../../api/account';
 import { ApiError } from '../../api/ApiError';
 import { StorageError } from '../../storage/StorageError';
+import { buildAccount } from '../../testing/factories';
 import { renderScreen } from '../../testing/renderScreen';
 import { ErrorBanner } from './ErrorBanner';
 
 const quotaError = new ApiError('quota_exceeded', {
   quota: 'scenes',
-  resetsAt: new Date(2030, 0, 2).toISOString(),
+  resetsAt: new Date(2100, 0, 2).toISOString(),
 });
 
 test.each([
@@ -35,6 +37,24 @@ test('opens Plans from a quota error', async () => {
   await user.press(screen.getByRole('button', { name: 'See plans' }));
 
   expect(navigationActions).toMatchObject([{ name: 'Plans' }]);
+});
+
+test.each([
+  ['an upgrade', quotaError, { plan: 'pro' }],
+  ['an upgrade of a read-only profile', new ApiError('profile_read_only'), { plan: 'pro' }],
+  ['the daily reset', quotaError, { resetsAt: new Date(2100, 0, 3).toISOString() }],
+])('offers Retry after %s', async (_, error, accountChanges) => {
+  renderScreen(<ErrorBanner error={error} onRetry={jest.fn()} />);
+
+  await act(() => storeAccount(buildAccount(accountChanges)));
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('a spent Pro quota stays spent', () => {
+  renderScreen(<ErrorBanner error={quotaError} />, { account: buildAccount({ plan: 'pro' }) });
+
+  expect(screen.getByText('No scenes left today')).toBeVisible();
 });
 
 test('offers no retry when the same request would fail again', () => {

@@ -9,7 +9,7 @@ import type { IllustrationName } from '../content/illustrations';
 type Presentation = {
   illustration: IllustrationName;
   icon: IconName;
-  tone: 'warning' | 'error';
+  tone: 'warning' | 'error' | 'success';
   nextStep: 'retry' | 'plans' | null;
 };
 
@@ -72,6 +72,18 @@ function getErrorKey(error: unknown): ErrorKey {
   if (!(error instanceof ApiError)) return 'unexpected';
   if (error.code === 'provider_timeout') return 'timeout';
   return error.code in PRESENTATIONS ? (error.code as ErrorKey) : 'unexpected';
+}
+
+/** Replaces the description of a refusal whose limit no longer applies. */
+export function describeLiftedLimit(t: TFunction): ErrorDescription {
+  return {
+    illustration: 'sparkles',
+    icon: 'checkmark-circle-outline',
+    tone: 'success',
+    nextStep: 'retry',
+    title: t('limitLifted.title'),
+    message: t('limitLifted.message'),
+  };
 }
 
 /** Turn anything that a request or a write throws into what the reader is told. */

@@ -86,7 +86,7 @@ test.each([
   [200, { suggestions: [] }, 'Nothing to suggest on this page'],
   [
     429,
-    { code: 'quota_exceeded', quota: 'suggestions', resetsAt: '2099-01-01T00:00:00Z' },
+    { code: 'quota_exceeded', quota: 'suggestions', resetsAt: '2100-01-01T00:00:00Z' },
     'No suggestions left today',
   ],
 ])('a %s response of %j shows "%s"', async (status, body, expectedText) => {

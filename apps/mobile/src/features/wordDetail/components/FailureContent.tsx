@@ -36,7 +36,7 @@ export function FailureContent({ selection, error, isCompact }: Props & { isComp
 export function FailureActions({ selection, error, onRetry }: Props & { onRetry: () => void }) {
   const { t } = useTranslation(['wordDetail', 'common']);
   const navigation = useNavigation();
-  const { action } = useErrorMessage(error, onRetry);
+  const { action, nextStep } = useErrorMessage(error, onRetry);
   const deferAction = useDeferAction(selection);
 
   if (hasErrorCode(error, 'word_not_found', 'invalid_input')) {
@@ -48,7 +48,8 @@ export function FailureActions({ selection, error, onRetry }: Props & { onRetry:
   if (!action) {
     return <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />;
   }
-  if (hasErrorCode(error, 'offline', 'quota_exceeded', 'throttled')) {
+  const isOutOfLookups = hasErrorCode(error, 'quota_exceeded') && nextStep === 'plans';
+  if (isOutOfLookups || hasErrorCode(error, 'offline', 'throttled')) {
     return (
       <>
         <Button {...deferAction} icon="time-outline" />
