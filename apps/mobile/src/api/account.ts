@@ -1,4 +1,9 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { getSession, useAccountId, useSessionStore } from '../stores/session';
 import { apiClient } from './client';
@@ -17,7 +22,7 @@ async function fetchAccount(): Promise<Account> {
   return response.data;
 }
 
-function getAccountQueryOptions(accountId: string) {
+function getAccountQueryOptions(accountId: string): UseQueryOptions<Account> {
   return {
     queryKey: getAccountKey(accountId),
     queryFn: fetchAccount,
