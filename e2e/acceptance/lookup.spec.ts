@@ -147,3 +147,17 @@ test('a reported explanation leaves the recent lookups', async ({ app, page, t }
   await closeWordDetail(page, t);
   await expect(page.getByText('Which word puzzles you?')).toBeVisible();
 });
+
+test('a snackbar leaves the buttons of Word detail uncovered', async ({ app, page, t }) => {
+  await app.open();
+  await page.evaluate(() => (speechSynthesis.getVoices = () => []));
+  await submitLookup(page, t, 'écluse');
+  await waitForEntry(page, t);
+
+  await page.getByRole('button', { name: 'Listen: l’écluse' }).click();
+
+  const snackbar = page.getByRole('status').filter({ hasText: 'no French voice' });
+  const snackbarBox = (await snackbar.boundingBox())!;
+  const buttonBox = (await page.getByRole('button', { name: 'Generate image' }).boundingBox())!;
+  expect(snackbarBox.y + snackbarBox.height).toBeLessThan(buttonBox.y);
+});

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { SetFooterHeightContext } from './footerHeight';
 import { SnackbarHost } from './SnackbarHost';
 
 /**
@@ -11,13 +12,14 @@ import { SnackbarHost } from './SnackbarHost';
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Portal.Host>
       {/* A modal view hides its siblings from VoiceOver, so the snackbar must not be one. */}
       <View collapsable={false} style={styles.content}>
-        {children}
+        <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
       </View>
-      {isFocused && <SnackbarHost />}
+      {isFocused && <SnackbarHost footerHeight={footerHeight} />}
     </Portal.Host>
   );
 }

@@ -12,6 +12,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { durations, sizes, spacing, useAppTheme } from '../../theme';
 import { useBottomInset, useTopInset } from '../layout/insets';
+import { useReportFooterHeight } from './footerHeight';
 import { SheetBackground, SheetHandle } from './SheetParts';
 import { useSheetRoute } from './useSheetRoute';
 
@@ -65,6 +66,7 @@ export function Sheet({
   }
 
   const isFooterPinned = !footer || footerHeight < windowHeight * MAX_PINNED_FOOTER_RATIO;
+  useReportFooterHeight(footer && isFooterPinned ? footerHeight : 0);
   const footerView = footer && (
     <View
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

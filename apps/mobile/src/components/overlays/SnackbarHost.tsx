@@ -10,12 +10,13 @@ import { useAnnouncement } from '../feedback/useAnnouncement';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../layout/insets';
 import { dismissSnackbar, pressSnackbarAction, useSnackbarStore } from './snackbar';
 
-export function SnackbarHost() {
+export function SnackbarHost({ footerHeight }: { footerHeight: number }) {
   const { colors } = useAppTheme();
   const snackbar = useSnackbarStore((state) => state.snackbar);
   const keyboardHeight = useKeyboardState((state) => state.height);
   // High enough to clear the tab bar, or a footer with one row of buttons.
-  const bottom = Math.max(useBottomInset(), keyboardHeight) + TAB_BAR_HEIGHT + spacing.sm;
+  const minClearance = Math.max(useBottomInset(), keyboardHeight) + TAB_BAR_HEIGHT;
+  const bottom = Math.max(minClearance, footerHeight) + spacing.sm;
   useAnnouncement(snackbar?.message);
 
   useEffect(() => {
