@@ -11,6 +11,12 @@ export function DueCard() {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const { due, learning, known, nextDueTime } = useReviewCounts();
+
+  function getSubtitle(): string {
+    if (due === 0) return t('due.next', { day: formatFutureDay(nextDueTime) });
+    return learning + known > 0 ? t('due.counts', { learning, known }) : t('due.firstRound');
+  }
+
   return (
     <HeroCard style={styles.card}>
       <View style={styles.labels}>
@@ -18,9 +24,7 @@ export function DueCard() {
           {due > 0 ? t('due.title', { count: due }) : t('due.none')}
         </Text>
         <Text variant="secondary" color="onGradient">
-          {due > 0
-            ? t('due.counts', { learning, known })
-            : t('due.next', { day: formatFutureDay(nextDueTime) })}
+          {getSubtitle()}
         </Text>
       </View>
       <Button

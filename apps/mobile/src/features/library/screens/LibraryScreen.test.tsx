@@ -38,6 +38,12 @@ describe('with words', () => {
     expect(screen.getByText('1 learning · 1 known')).toBeVisible();
   });
 
+  test('with only new words, invites a first round', async () => {
+    await renderLibrary([{ ...WORDS[0], reviewState: 'new' }]);
+
+    expect(screen.getByText('Start your first round')).toBeVisible();
+  });
+
   test('with nothing due, names the next day and still offers a round', async () => {
     const nextReviewAt = new Date(Date.now() + 3 * 86_400_000).toISOString();
     const { user, navigationActions } = await renderLibrary([{ ...WORDS[2], nextReviewAt }]);
