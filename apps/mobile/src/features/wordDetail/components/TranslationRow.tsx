@@ -12,7 +12,8 @@ type Props = { entry: WordEntry; isOn: boolean; onChange: (isOn: boolean) => voi
 export function TranslationRow({ entry, isOn, onChange }: Props) {
   const { t } = useTranslation('wordDetail');
   const navigation = useNavigation();
-  const profileId = useActiveProfile().id;
+  const { id: profileId, explainLang } = useActiveProfile();
+  const isLanguageCurrent = entry.explainLang === explainLang;
   const openProfile = () => navigation.navigate('ProfileForm', { profileId });
   return (
     <>
@@ -44,8 +45,10 @@ export function TranslationRow({ entry, isOn, onChange }: Props) {
           tone="primary"
           icon="language"
           title={t('sameLanguage.title')}
-          message={t('sameLanguage.message')}
-          actions={[{ label: t('sameLanguage.action'), onPress: openProfile }]}
+          message={t(isLanguageCurrent ? 'sameLanguage.message' : 'sameLanguage.changed')}
+          actions={
+            isLanguageCurrent ? [{ label: t('sameLanguage.action'), onPress: openProfile }] : []
+          }
         />
       )}
     </>

@@ -71,7 +71,9 @@ test('remembers Translate for the next word', async () => {
 });
 
 test('Translate links to the profile when both languages are equal', async () => {
-  const { user, navigationActions } = await renderEntry({ explainLang: 'fr', translation: null });
+  const profile = buildProfile({ explainLang: 'fr' });
+  const entry = { explainLang: 'fr', translation: null };
+  const { user, navigationActions } = await renderEntry(entry, { profile });
 
   await user.press(screen.getByRole('switch', { name: 'Translate' }));
   await user.press(screen.getByRole('button', { name: 'Change explanation language' }));
@@ -80,6 +82,16 @@ test('Translate links to the profile when both languages are equal', async () =>
   expect(navigationActions).toMatchObject([
     { name: 'ProfileForm', params: { profileId: PROFILE_ID } },
   ]);
+});
+
+test('Translate drops that link once the profile has another explanation language', async () => {
+  const profile = buildProfile({ explainLang: 'tr' });
+  const { user } = await renderEntry({ explainLang: 'fr', translation: null }, { profile });
+
+  await user.press(screen.getByRole('switch', { name: 'Translate' }));
+
+  expect(screen.getByText(/This word keeps its explanation/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Change explanation language' })).toBeNull();
 });
 
 test.each([
