@@ -38,7 +38,6 @@ export function WordList({ words }: { words: readonly SavedWord[] }) {
         <View style={styles.noMatch}>
           <StateView
             isAlert
-            isCompact
             illustration="notFound"
             title={t('noMatch.title')}
             message={t('noMatch.message')}

@@ -22,21 +22,19 @@ const STATE_TONES: Record<ReviewState, Tone> = {
 };
 
 const FONT_SIZE = 17;
-const LONG_WORD_FONT_SIZE = 14;
 /** The gutters, the thumbnail and the Practise button. */
 const RESERVED_WIDTH = 172;
 const TAG_WIDTH = 84;
 const MIN_LABEL_WIDTH = 100;
 
-/** A long word, a narrow window or large text moves the tag under the meaning. */
-function useRowLayout(headword: string): { isTagInline: boolean; fontSize: number } {
+/** As width runs out, the tag moves under the meaning, then the headword above the thumbnail. */
+function useRowLayout(headword: string): { isTagInline: boolean; isHeadwordInline: boolean } {
   const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - RESERVED_WIDTH;
+  const availableWidth = (width - RESERVED_WIDTH) / fontScale;
   const wordWidth = estimateWordWidth(headword, FONT_SIZE);
-  return {
-    isTagInline: (Math.max(wordWidth, MIN_LABEL_WIDTH) + TAG_WIDTH) * fontScale <= availableWidth,
-    fontSize: wordWidth <= availableWidth ? FONT_SIZE : LONG_WORD_FONT_SIZE,
-  };
+  const isHeadwordInline = wordWidth <= availableWidth;
+  const labelWidth = Math.max(isHeadwordInline ? wordWidth : 0, MIN_LABEL_WIDTH);
+  return { isTagInline: labelWidth + TAG_WIDTH <= availableWidth, isHeadwordInline };
 }
 
 export function WordRow({ word }: { word: SavedWord }) {
@@ -45,7 +43,12 @@ export function WordRow({ word }: { word: SavedWord }) {
   const { isReadOnly } = useActiveProfile();
   const deleteWord = useDeleteWord();
   const headword = formatHeadword(word);
-  const { isTagInline, fontSize } = useRowLayout(headword);
+  const { isTagInline, isHeadwordInline } = useRowLayout(headword);
+  const title = (
+    <Text weight="semibold" language={word.lang} style={styles.headword}>
+      {headword}
+    </Text>
+  );
   const tag = <Tag label={t(`states.${word.reviewState}`)} tone={STATE_TONES[word.reviewState]} />;
 
   return (
@@ -59,45 +62,45 @@ export function WordRow({ word }: { word: SavedWord }) {
           onPress={() => navigation.navigate('WordDetail', { savedWordId: word.id })}
           style={styles.word}
         >
-          <WordThumbnail word={word} />
-          <View style={styles.labels}>
-            <Text weight="semibold" language={word.lang} style={{ fontSize }}>
-              {headword}
-            </Text>
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              language={word.explainLang}
-              numberOfLines={2}
-            >
-              {getShortMeaning(word)}
-            </Text>
-            {!isTagInline && <View style={styles.stackedTag}>{tag}</View>}
+          {!isHeadwordInline && title}
+          <View style={styles.details}>
+            <WordThumbnail word={word} />
+            <View style={styles.labels}>
+              {isHeadwordInline && title}
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                language={word.explainLang}
+                numberOfLines={2}
+              >
+                {getShortMeaning(word)}
+              </Text>
+              {!isTagInline && <View style={styles.stackedTag}>{tag}</View>}
+            </View>
+            {isTagInline && <View>{tag}</View>}
           </View>
-          {isTagInline && <View>{tag}</View>}
         </Touchable>
-        <IconButton
-          icon="school"
-          label={t('row.practise', { word: headword })}
-          variant="tonal"
-          size={36}
-          onPress={() => navigation.navigate('Practice', { wordId: word.id })}
-        />
+        <View style={[styles.action, !isHeadwordInline && styles.actionBelowHeadword]}>
+          <IconButton
+            icon="school"
+            label={t('row.practise', { word: headword })}
+            variant="tonal"
+            size={36}
+            onPress={() => navigation.navigate('Practice', { wordId: word.id })}
+          />
+        </View>
       </Card>
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.sm },
-  word: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingRight: spacing.sm,
-  },
+  card: { justifyContent: 'center', padding: 0 },
+  word: { gap: spacing.sm, padding: spacing.md },
+  headword: { fontSize: FONT_SIZE },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: 48 },
+  action: { position: 'absolute', right: spacing.sm },
+  actionBelowHeadword: { bottom: 14 },
   labels: { flex: 1 },
   stackedTag: { flexDirection: 'row', marginTop: spacing.xs },
 });
