@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
 import { LibraryScreen } from '../features/library';
 import { LookupScreen } from '../features/lookup';
@@ -10,11 +11,21 @@ import { useConversationSync } from '../features/tutor';
 import type { TabParamList } from '../routes';
 import { isAdult, useActiveProfile } from '../stores/activeProfile';
 import { TabBar } from './TabBar';
+import { TabBarScrim } from './TabBarScrim';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 function LibraryTab() {
   return <LibraryScreen scenesContent={<SceneList />} />;
+}
+
+function renderWithScrim({ children }: { children: ReactElement }) {
+  return (
+    <>
+      {children}
+      <TabBarScrim />
+    </>
+  );
 }
 
 export function HomeTabs() {
@@ -28,10 +39,10 @@ export function HomeTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Scan" component={ScanScreen} />
-      <Tabs.Screen name="Lookup" component={LookupScreen} />
+      <Tabs.Screen name="Lookup" component={LookupScreen} layout={renderWithScrim} />
       {hasScenes && <Tabs.Screen name="SceneCapture" component={SceneCaptureScreen} />}
-      <Tabs.Screen name="Library" component={LibraryTab} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Library" component={LibraryTab} layout={renderWithScrim} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} layout={renderWithScrim} />
     </Tabs.Navigator>
   );
 }
