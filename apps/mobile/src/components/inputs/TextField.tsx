@@ -50,6 +50,7 @@ export function TextField({
           { backgroundColor: colors.surface, borderColor: colors.outline },
           Boolean(trailing) && styles.boxWithTrailing,
           boxStyle,
+          props.readOnly && { backgroundColor: colors.surfaceVariant },
           isFocused && { borderColor: colors.primary },
           Boolean(error) && { borderColor: colors.error },
         ]}
@@ -83,7 +84,7 @@ export function TextField({
             }}
             style={[
               styles.input,
-              { color: colors.text },
+              { color: props.readOnly ? colors.textSecondary : colors.text },
               props.multiline && styles.multilineInput,
               !isLabelHidden && styles.labelledInput,
             ]}
@@ -120,7 +121,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { maxHeight: 132, textAlignVertical: 'top' },
+  // A margin, unlike padding, keeps scrolled lines clear of the border.
+  multilineInput: { maxHeight: 132, marginVertical: 3, textAlignVertical: 'top' },
   // Overlaps the label so that the input alone is a full-size target.
   labelledInput: { marginTop: -spacing.md, paddingTop: 14, paddingBottom: 10 },
 });

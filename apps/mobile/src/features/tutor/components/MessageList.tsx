@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.lg,
+    paddingTop: 40,
+    paddingBottom: spacing.lg,
   },
 });

@@ -41,7 +41,7 @@ export function ReplyField({ language, value, isDisabled, canSend, onChange, onS
           multiline
           autoCorrect={false}
           spellCheck={false}
-          style={[styles.field, isDisabled && styles.disabled]}
+          style={styles.field}
           boxStyle={styles.box}
         />
         <IconButton
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   field: { flex: 1 },
   box: { minHeight: sizes.button, borderRadius: sizes.button / 2 },
-  disabled: { opacity: 0.6 },
 });
