@@ -4,6 +4,9 @@ import { Button, ButtonRow } from '../../../components';
 import { formatFutureDay } from '../../../i18n';
 import { scheduleReview, type ReviewAnswer, type ReviewState } from '../../../stores/savedWords';
 
+/** The height of two lines. Every footer button has it, so that a reveal does not resize the card. */
+export const FOOTER_BUTTON_STYLE = { minHeight: 64 };
+
 type Props = {
   reviewState: ReviewState;
   isScheduled: boolean;
@@ -27,6 +30,7 @@ export function AnswerButtons({ reviewState, isScheduled, onAnswer }: Props) {
           label={t(`answers.${answer}`)}
           detail={formatInterval(answer)}
           onPress={() => onAnswer(answer)}
+          style={FOOTER_BUTTON_STYLE}
         />
       ))}
     </ButtonRow>

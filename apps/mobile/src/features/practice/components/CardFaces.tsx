@@ -65,15 +65,19 @@ function Headword({ word }: FaceProps) {
   );
 }
 
-function Sentence({ word, text, wordForm }: FaceProps & { text: string; wordForm: string | null }) {
+function SourceSentence({ word }: FaceProps) {
+  const { colors } = useAppTheme();
+  if (!word.context) return null;
   return (
-    <HighlightedText
-      text={text}
-      highlight={wordForm}
-      color="textSecondary"
-      align="center"
-      language={word.lang}
-    />
+    <View style={[styles.sourceSentence, { backgroundColor: colors.surfaceVariant }]}>
+      <HighlightedText
+        text={word.context}
+        highlight={word.term}
+        highlightColor="primary"
+        align="center"
+        language={word.lang}
+      />
+    </View>
   );
 }
 
@@ -97,7 +101,7 @@ export function WordFront({ word, onReveal }: FrontProps) {
   return (
     <RevealArea prompt={t('meaningPrompt')} onReveal={onReveal}>
       <Headword word={word} />
-      {word.context && <Sentence word={word} text={word.context} wordForm={word.term} />}
+      <SourceSentence word={word} />
     </RevealArea>
   );
 }
@@ -148,7 +152,16 @@ export function CardBack({ word }: FaceProps) {
           {word.explanation}
         </Text>
       </View>
-      {sentence && <Sentence word={word} text={sentence.text} wordForm={sentence.wordForm} />}
+      {sentence && (
+        <HighlightedText
+          text={sentence.text}
+          highlight={sentence.wordForm}
+          variant={isCompact ? 'secondary' : 'body'}
+          color="textSecondary"
+          align="center"
+          language={word.lang}
+        />
+      )}
     </View>
   );
 }
@@ -163,6 +176,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     transform: [{ rotate: '-3deg' }],
     ...shadows.raised,
+  },
+  sourceSentence: {
+    alignSelf: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.thumbnail,
   },
   labels: { gap: spacing.xs },
   pronunciation: {

@@ -7,7 +7,7 @@ import type { ReviewAnswer, SavedWord } from '../../../stores/savedWords';
 import { radius, shadows, spacing, useAppTheme } from '../../../theme';
 import { useIsReversed } from '../hooks/useIsReversed';
 import type { ReviewSession } from '../reviewSession';
-import { AnswerButtons } from './AnswerButtons';
+import { AnswerButtons, FOOTER_BUTTON_STYLE } from './AnswerButtons';
 import { CardBack, MeaningFront, WordFront } from './CardFaces';
 import { ReviewHeader } from './ReviewHeader';
 import { SwipeCard } from './SwipeCard';
@@ -22,7 +22,7 @@ function QueuedCards({ count }: { count: number }) {
     const depth = count - index;
     const offset = depth * QUEUED_CARD_OFFSET;
     const position = { top: offset, left: offset, right: offset, bottom: -offset };
-    const appearance = { backgroundColor: colors.surface, opacity: 1 - depth * 0.3 };
+    const appearance = { backgroundColor: colors.surface, borderColor: colors.outline };
     return <View key={depth} style={[styles.queuedCard, position, appearance]} />;
   });
 }
@@ -66,7 +66,7 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
             onAnswer={onAnswer}
           />
         ) : (
-          <Button label={t('reveal')} onPress={revealWord} style={styles.revealButton} />
+          <Button label={t('reveal')} onPress={revealWord} style={FOOTER_BUTTON_STYLE} />
         )
       }
     >
@@ -106,8 +106,6 @@ export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md, overflow: 'hidden' },
   stack: { flex: 1, marginBottom: MAX_QUEUED_CARD_COUNT * QUEUED_CARD_OFFSET },
-  queuedCard: { position: 'absolute', borderRadius: radius.sheet, ...shadows.card },
-  // As high as the two-line answer buttons, so that the card keeps its size when it is revealed.
-  revealButton: { minHeight: 64 },
+  queuedCard: { position: 'absolute', borderWidth: 1, borderRadius: radius.sheet, ...shadows.card },
   directionSwitch: { alignSelf: 'center' },
 });

@@ -20,9 +20,6 @@ import { spacing, type ColorName } from '../../../theme';
 import { countNewlyKnownWords, listAnsweredWords, type ReviewSession } from '../reviewSession';
 import { ReviewHeader } from './ReviewHeader';
 
-/** A longer word or meaning puts the meaning on a line of its own. */
-const MAX_INLINE_LENGTH = 17;
-
 function Count({ value, label, color }: { value: number; label: string; color: ColorName }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.count}>
@@ -41,13 +38,12 @@ function AnswerRow({ word, answer }: { word: SavedWord; answer: ReviewAnswer }) 
   const navigation = useNavigation();
   const headword = formatHeadword(word);
   const meaning = getShortMeaning(word);
-  const isShort = Math.max(headword.length, meaning.length) <= MAX_INLINE_LENGTH;
   return (
     <ListRow
       aria-label={`${headword}, ${meaning}, ${t(`answers.${answer}`)}`}
       title={headword}
       language={word.lang}
-      {...(isShort ? { value: meaning } : { subtitle: meaning })}
+      subtitle={meaning}
       leading={
         answer === 'knewIt' ? (
           <Icon name="checkmark-circle" size={24} color="success" />
@@ -140,6 +136,6 @@ export function ReviewSummary({ session, onUndo, onNextSession, onRepeat }: Prop
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: spacing.sm },
+  counts: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
   count: { flex: 1, alignItems: 'center' },
 });
