@@ -37,3 +37,11 @@ test('a round', async ({ app, page, t, captureScreen }) => {
   await getButton(page, t('practice:reveal')).click();
   await captureScreen('practice-repeat');
 });
+
+test('no words', async ({ app, page, t, captureScreen }) => {
+  await app.open();
+  await openLibrary(page, t);
+  await page.evaluate(() => window.navigationRef.navigate('Practice'));
+  await expect(page.getByText(t('practice:empty.title'))).toBeVisible();
+  await captureScreen('practice-empty');
+});

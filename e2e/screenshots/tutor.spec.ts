@@ -17,6 +17,8 @@ test('a conversation', async ({ app, page, network, t, captureScreen }) => {
   await pressTopmostButton(page, t('tutor:message.translate'));
   await pressTopmostButton(page, t('tutor:message.hint'));
   await captureScreen('tutor-opening');
+  await pressTopmostButton(page, t('tutor:message.translate'));
+  await pressTopmostButton(page, t('tutor:message.hint'));
 
   const releaseRequests = await network.holdRequests(MESSAGES_PATH);
   await sendReply(page, t, REPLY);
