@@ -36,7 +36,7 @@ export function ProgressBar({ label, value, max, color, height = 8, style }: Pro
       aria-valuenow={clampedValue}
       style={[styles.bar, { height, backgroundColor: colors.outline }, style]}
     >
-      <Animated.View style={[styles.bar, { height }, fillWidth]}>
+      <Animated.View style={[styles.bar, { height, minWidth: value > 0 ? height : 0 }, fillWidth]}>
         <LinearGradient
           colors={color ? [colors[color], colors[color]] : gradients.progress}
           start={{ x: 0, y: 0 }}

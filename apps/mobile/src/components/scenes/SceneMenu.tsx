@@ -43,7 +43,7 @@ export function SceneMenu({ scene, variant, actions = [] }: Props) {
           ...actions,
           {
             label: t('rename.title'),
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             isDisabled: isReadOnly,
             onPress: () => setDialog('rename'),
           },

@@ -33,7 +33,7 @@ export function AiDisclosure() {
         <Text role="heading" variant="heading" align="center">
           {t('title')}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.recipient}>
           {t('introduction', { provider: account.aiProviderName })}
         </Text>
       </View>
@@ -54,6 +54,7 @@ export function AiDisclosure() {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: spacing.sm, marginVertical: spacing.xs },
+  recipient: { maxWidth: 280 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 2 },
   labels: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenTitle,
 } from '../../../components';
+import { useActiveProfile } from '../../../stores/activeProfile';
 import { useDeferredLookups } from '../../../stores/lookups';
 import { useIsOnline } from '../../../stores/network';
 import { useWordLanguage } from '../../../stores/wordLanguage';
@@ -26,19 +27,21 @@ export function LookupScreen() {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
+  const { isReadOnly } = useActiveProfile();
   const [language, setLanguage] = useWordLanguage();
   const deferredLookups = useDeferredLookups() ?? [];
   const form = useLookupForm(language);
 
+  const hasQuotaLabel = isOnline && !isReadOnly;
   const isChipInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_CHIP;
   const languageChip = <LanguageChip value={language} onChange={setLanguage} />;
   return (
     <Screen header={<ScreenTitle title={t('tabs.lookup')} trailing={<ProfileButton />} />}>
       <SearchBar form={form} leading={isChipInline && languageChip} />
-      {(isOnline || !isChipInline) && (
+      {(hasQuotaLabel || !isChipInline) && (
         <View style={styles.details}>
           {!isChipInline && languageChip}
-          {isOnline && <RemainingQuota quota="lookups" isAlwaysVisible style={styles.quota} />}
+          {hasQuotaLabel && <RemainingQuota quota="lookups" isAlwaysVisible style={styles.quota} />}
         </View>
       )}
       {!isOnline && <OfflineBanner form={form} />}

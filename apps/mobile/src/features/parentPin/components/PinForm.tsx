@@ -98,7 +98,7 @@ export function PinForm({
         </View>
       )}
       <Keypad
-        keySize={isShortWindow ? 58 : 76}
+        keySize={isShortWindow ? 62 : 76}
         isDisabled={Boolean(blockedMessage)}
         onDigit={appendDigit}
         onDelete={() => setDigits(digits.slice(0, -1))}
@@ -110,7 +110,7 @@ export function PinForm({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.md },
+  introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.xs },
   message: { minHeight: 48 },
   countdown: { minHeight: INDICATOR_HEIGHT },
   indicator: {

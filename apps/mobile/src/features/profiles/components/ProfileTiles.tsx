@@ -53,7 +53,7 @@ export function ProfileTile({ profile, isActive, isEditing, onPress }: ProfileTi
           <View
             style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.surface }]}
           >
-            <Icon name={isEditing ? 'pencil' : 'checkmark'} size={16} color="onPrimary" />
+            <Icon name={isEditing ? 'create-outline' : 'checkmark'} size={16} color="onPrimary" />
           </View>
         )}
       </View>

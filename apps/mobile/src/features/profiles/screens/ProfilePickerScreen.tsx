@@ -75,7 +75,6 @@ export function ProfilePickerScreen() {
         <ScreenTitle title={t(isEditing ? 'picker.edit' : 'picker.title')} />
         <Text color="textSecondary">{t(isEditing ? 'picker.editHint' : 'picker.subtitle')}</Text>
       </View>
-      {profiles?.some(({ isReadOnly }) => isReadOnly) && <ReadOnlyNotice />}
       {profiles ? (
         <TileGrid>
           {profiles.map((profile) => (
@@ -101,6 +100,7 @@ export function ProfilePickerScreen() {
           <Spinner label={t('common:loading')} />
         </>
       )}
+      {profiles?.some(({ isReadOnly }) => isReadOnly) && <ReadOnlyNotice />}
     </Screen>
   );
 }

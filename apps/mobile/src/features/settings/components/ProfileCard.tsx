@@ -22,41 +22,28 @@ export function ProfileCard() {
             {t(`common:ageBands.${ageBand}`)} · {languageAndLevel}
           </Text>
         </View>
-      </View>
-      <View style={styles.actions}>
         <IconButton
           icon="create-outline"
           label={t('editProfile')}
           color="primary"
           onPress={() => navigation.navigate('ProfileForm', { profileId: id })}
         />
-        <Button
-          isCompact
-          label={t('switchProfile')}
-          variant="tonal"
-          onPress={() => navigation.navigate('ProfilePicker')}
-        />
       </View>
+      <Button
+        isCompact
+        label={t('switchProfile')}
+        variant="tonal"
+        onPress={() => navigation.navigate('ProfilePicker')}
+        style={styles.switchButton}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // The actions wrap below the name on a narrow screen.
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    rowGap: spacing.sm,
-  },
-  identity: {
-    flexGrow: 1,
-    flexBasis: 170,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  labels: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.md },
+  // `identity` takes the free width of a shared row. A wrapped `switchButton` fills its own row.
+  identity: { flexGrow: 100, flexBasis: 214, flexDirection: 'row', alignItems: 'center' },
+  switchButton: { flexGrow: 1 },
+  labels: { flex: 1, marginLeft: spacing.md },
 });

@@ -28,7 +28,9 @@ export function AboutScreen() {
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <View style={styles.brand}>
         <AppMark size={72} />
-        <Text variant="heading">{t('common:appName')}</Text>
+        <Text variant="heading" style={styles.appName}>
+          {t('common:appName')}
+        </Text>
         <Text color="textSecondary" align="center">
           {t('about.promise')}
         </Text>
@@ -65,4 +67,5 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  appName: { marginTop: spacing.sm },
 });
