@@ -17,12 +17,14 @@ const QUEUED_CARD_OFFSET = 12;
 
 /** The edges of the cards that lie under the current one. */
 function QueuedCards({ count }: { count: number }) {
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
+  // In the dark theme, no shadow separates these from a current card of the same colour.
+  const backgroundColor = isDark ? colors.background : colors.surface;
   return Array.from({ length: count }, (_, index) => {
     const depth = count - index;
     const offset = depth * QUEUED_CARD_OFFSET;
     const position = { top: offset, left: offset, right: offset, bottom: -offset };
-    const appearance = { backgroundColor: colors.surface, borderColor: colors.outline };
+    const appearance = { backgroundColor, borderColor: colors.outline };
     return <View key={depth} style={[styles.queuedCard, position, appearance]} />;
   });
 }
