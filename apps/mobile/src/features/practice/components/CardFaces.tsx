@@ -67,6 +67,7 @@ function Headword({ word }: FaceProps) {
 
 function SourceSentence({ word }: FaceProps) {
   const { colors } = useAppTheme();
+  const isCompact = useIsCompact();
   if (!word.context) return null;
   return (
     <View style={[styles.sourceSentence, { backgroundColor: colors.surfaceVariant }]}>
@@ -74,6 +75,7 @@ function SourceSentence({ word }: FaceProps) {
         text={word.context}
         highlight={word.term}
         highlightColor="primary"
+        variant={isCompact ? 'secondary' : 'body'}
         align="center"
         language={word.lang}
       />
