@@ -88,7 +88,7 @@ function listSenses(lemma: string): Sense[] {
   return senses;
 }
 
-function findCommonestSense(word: string, followsArticle: boolean): Sense | undefined {
+function findMostFrequentSense(word: string, followsArticle: boolean): Sense | undefined {
   const inflectedSenses = INFLECTION_RULES.filter(([suffix]) => suffix.test(word)).flatMap(
     ([suffix, replacement, wordClasses]) =>
       listSenses(word.replace(suffix, replacement)).filter(
@@ -106,14 +106,14 @@ function formatSentence(text: string): string {
 }
 
 /**
- * Return the commonest WordNet sense of the English `term`, which may be inflected.
+ * Return the most frequent WordNet sense of the English `term`, which may be inflected.
  * After an article in `context`, a verb sense is the last choice.
  */
 export function findWordNetEntry(term: string, context = ''): DictionaryEntry | undefined {
   const followsArticle = ['the', 'a', 'an'].some((article) =>
     ` ${context.toLowerCase()}`.includes(` ${article} ${term.toLowerCase()}`),
   );
-  const sense = findCommonestSense(term.toLowerCase().replace(/['’]s$/, ''), followsArticle);
+  const sense = findMostFrequentSense(term.toLowerCase().replace(/['’]s$/, ''), followsArticle);
   if (!sense) return undefined;
 
   const line = readLine(readDatabaseFile(DATA_FILE_NAMES[sense.wordClass]), sense.byteOffset);

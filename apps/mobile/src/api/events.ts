@@ -30,7 +30,7 @@ function connectWithRetry(): () => void {
 
   function scheduleRetry(getToken: () => Promise<string>): void {
     if (isStopped) return;
-    retryTimer = setTimeout(() => connect(getToken), getRetryDelay(failureCount++));
+    retryTimer = setTimeout(() => connectWithToken(getToken), getRetryDelay(failureCount++));
   }
 
   function openSocket(accessToken: string): void {
@@ -46,11 +46,11 @@ function connectWithRetry(): () => void {
       scheduleRetry(code === UNAUTHENTICATED_CLOSE_CODE ? refreshAccessToken : getAccessToken);
   }
 
-  function connect(getToken: () => Promise<string>): void {
+  function connectWithToken(getToken: () => Promise<string>): void {
     getToken().then(openSocket, () => scheduleRetry(getToken));
   }
 
-  connect(getAccessToken);
+  connectWithToken(getAccessToken);
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);

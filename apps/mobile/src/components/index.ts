@@ -54,3 +54,4 @@ export { dismissSnackbar, showSnackbar } from './overlays/snackbar';
 export { Avatar } from './profile/Avatar';
 export { ProfileButton } from './profile/ProfileButton';
 export { ReadOnlyBanner } from './profile/ReadOnlyBanner';
+export { useProfileFlag } from './profile/useProfileFlag';

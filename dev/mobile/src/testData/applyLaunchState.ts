@@ -5,7 +5,7 @@ import { getSession } from '../../../../apps/mobile/src/stores/session';
 import { startSession } from '../../../../apps/mobile/src/stores/sessionLifecycle';
 import { setDevControls, type DevControls } from '../controls/devControls';
 import { secureStorage } from '../ports/secureStorage';
-import { storeScenePhoto, type ScenePhoto } from './sampleImages';
+import { storeSamplePhoto, type ScenePhoto } from './sampleImages';
 
 /** The state that a Playwright test starts in, passed as JSON in the `launchState` parameter. */
 export type LaunchState = {
@@ -27,7 +27,7 @@ export async function applyLaunchState(): Promise<void> {
   await startSession(secureStorage, tokens);
   await setActiveProfileId(getSession().accountId, activeProfileId);
   if (parentPin) await setParentPin(secureStorage, parentPin);
-  await Promise.all(scenePhotos.map(storeScenePhoto));
+  await Promise.all(scenePhotos.map(storeSamplePhoto));
   // A reload must behave like a restart of the app, and not apply the state again.
   history.replaceState(null, '', '/');
 }

@@ -3,7 +3,7 @@ import type { Profile, SessionTokens, SyncedWord } from '../../../../apps/mobile
 import type { SampleSceneId } from '../../../samples';
 import { listSampleSavedWords } from '../../../samples/savedWords';
 import { buildSyncedWord } from './buildSyncedWord';
-import { getSampleUri, storeScenePhoto } from './sampleImages';
+import { getSampleUri, storeSamplePhoto } from './sampleImages';
 import { TestAccountApi } from './TestAccountApi';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -77,7 +77,7 @@ export async function signInToProFamily(): Promise<SessionTokens> {
   if (profile) {
     for (const sampleId of SCENE_SAMPLE_IDS) {
       const sceneId = getSceneId(profile, sampleId);
-      await storeScenePhoto({ accountId, profileId: profile.id, sceneId, sampleId });
+      await storeSamplePhoto({ accountId, profileId: profile.id, sceneId, sampleId });
     }
   }
   return api.tokens;

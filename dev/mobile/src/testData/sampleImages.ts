@@ -13,6 +13,6 @@ export function getSampleUri(id: SamplePageId | SampleSceneId): string {
 }
 
 /** Stores the photo of a scene that was created through the API, as the app would have. */
-export function storeScenePhoto({ sampleId, sceneId, ...scope }: ScenePhoto): Promise<void> {
+export function storeSamplePhoto({ sampleId, sceneId, ...scope }: ScenePhoto): Promise<void> {
   return files.storePhoto(getSampleUri(sampleId), getScenePhotoPath(scope, sceneId));
 }

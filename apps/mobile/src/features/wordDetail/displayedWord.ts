@@ -22,12 +22,21 @@ export function convertLookupResult(entry: WordEntry, selection: WordSelection):
 }
 
 export function convertSavedWord(word: SavedWord): DisplayedWord {
-  const { term, lemma, lang, explainLang, article, gender, partOfSpeech, ipa } = word;
-  const { explanation, translation, examples, contextTranslation, correctedTerm } = word;
   return {
     entry: {
-      ...{ term, lemma, lang, explainLang, article, gender, partOfSpeech, ipa },
-      ...{ explanation, translation, examples, contextTranslation, correctedTerm },
+      term: word.term,
+      lemma: word.lemma,
+      lang: word.lang,
+      explainLang: word.explainLang,
+      article: word.article,
+      gender: word.gender,
+      partOfSpeech: word.partOfSpeech,
+      ipa: word.ipa,
+      explanation: word.explanation,
+      translation: word.translation,
+      examples: word.examples,
+      contextTranslation: word.contextTranslation,
+      correctedTerm: word.correctedTerm,
     },
     savedWordId: word.id,
     sourceType: word.sourceType,
@@ -37,7 +46,7 @@ export function convertSavedWord(word: SavedWord): DisplayedWord {
   };
 }
 
-/** Return `word` with a misspelled term replaced, so that no card teaches the misspelling. */
+/** Return `word` with a misspelled term replaced, so that the misspelling is never saved. */
 export function correctSpelling(word: DisplayedWord): NewWord {
   const { entry, context, contextStartIndex: startIndex = 0 } = word;
   const { term, correctedTerm } = entry;

@@ -42,7 +42,7 @@ export function createLookupRequest(
 async function storeResult(request: LookupRequest, payload: WordEntry): Promise<void> {
   const { scope, selection, cacheKey: key } = request;
   const fetchedAt = new Date().toISOString();
-  await storeCacheRecord(scope, { key, payload, fetchedAt, selection, isRecent: true });
+  await storeCacheRecord(scope, { key, payload, fetchedAt, selection });
   requestIdsByInput.delete(getInputKey(scope, key));
   await removeDeferredLookup(scope, selection);
 }

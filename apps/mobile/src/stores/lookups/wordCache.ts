@@ -12,7 +12,10 @@ export function useWordCache(): CacheRecord[] | undefined {
 }
 
 /** Store `record` as the most recent lookup. */
-export function storeCacheRecord(scope: ProfileScope, record: CacheRecord): Promise<void> {
+export function storeCacheRecord(
+  scope: ProfileScope,
+  record: Omit<CacheRecord, 'isRecent'>,
+): Promise<void> {
   return updateStoredValue(getStoredRecords(scope), (records) =>
     insertRecord(records, { ...record, isRecent: true }),
   );

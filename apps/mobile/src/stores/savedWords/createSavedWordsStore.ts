@@ -71,7 +71,7 @@ export function createSavedWordsStore(dependencies: SavedWordsDependencies): Sav
 
   /** The duplicate check and the write share the lock, so a double tap saves once. */
   async function runSave<Result>(save: (index: WordIndex) => Promise<Result>): Promise<Result> {
-    // Otherwise Undo could bring back a second card for the word being saved.
+    // Otherwise Undo could restore a duplicate of the word being saved.
     await deletion.commitDeletion();
     return repository.runExclusive(() => save(state.getState().index));
   }

@@ -8,7 +8,7 @@ import type { LookupForm } from '../hooks/useLookupForm';
 
 const OFFLINE_ERROR = new ApiError('offline');
 
-export function OfflineBanner({ form: { selection, clear } }: { form: LookupForm }) {
+export function OfflineBanner({ form: { selection, clearTerm } }: { form: LookupForm }) {
   const { t } = useTranslation('lookup');
   const scope = useProfileScope();
   return (
@@ -18,7 +18,8 @@ export function OfflineBanner({ form: { selection, clear } }: { form: LookupForm
       extraAction={
         selection && {
           label: t('deferred.addTerm', { term: selection.term }),
-          onPress: () => void addDeferredLookup(scope, selection).then(clear, showErrorSnackbar),
+          onPress: () =>
+            void addDeferredLookup(scope, selection).then(clearTerm, showErrorSnackbar),
         }
       }
     />

@@ -17,7 +17,7 @@ export function SearchBar({ form, leading }: { form: LookupForm; leading: ReactN
       placeholder={t('placeholder')}
       value={form.text}
       onChangeText={form.setText}
-      onSubmitEditing={form.submit}
+      onSubmitEditing={form.submitTerm}
       error={form.errorKey && t(`termErrors.${form.errorKey}`, { max: MAX_TERM_LENGTH })}
       autoCapitalize="none"
       autoComplete="off"
@@ -31,7 +31,7 @@ export function SearchBar({ form, leading }: { form: LookupForm; leading: ReactN
           icon="arrow-forward"
           label={t('submit')}
           variant="filled"
-          onPress={form.submit}
+          onPress={form.submitTerm}
         />
       }
       boxStyle={[

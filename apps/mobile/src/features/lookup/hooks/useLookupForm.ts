@@ -22,8 +22,8 @@ export type LookupForm = {
   /** The draft as a selection, or undefined while it is invalid. */
   selection: WordSelection | undefined;
   errorKey: TermError | 'needsConnection' | undefined;
-  submit: () => void;
-  clear: () => void;
+  submitTerm: () => void;
+  clearTerm: () => void;
 };
 
 const resolver = yupResolver(object({ term: typedTermSchema }));
@@ -37,7 +37,7 @@ export function useLookupForm(lang: Language): LookupForm {
   const [submittedSelection, setSubmittedSelection] = useState<WordSelection>();
 
   const createSelection = (term: string): WordSelection => ({ term, lang, sourceType: 'lookup' });
-  const isOnPhone = (selection: WordSelection) =>
+  const hasLocalEntry = (selection: WordSelection) =>
     !!sources &&
     !!(
       findLocalMatch(selection, sources) ??
@@ -51,14 +51,14 @@ export function useLookupForm(lang: Language): LookupForm {
     if (isAnswered) reset();
   }, [isAnswered, reset]);
 
-  const submit = handleSubmit(({ term }) => {
+  const submitForm = handleSubmit(({ term }) => {
     const selection = createSelection(term);
     setSubmittedSelection(selection);
     Keyboard.dismiss();
-    if (isOnline || isOnPhone(selection)) navigation.navigate('WordDetail', { selection });
+    if (isOnline || hasLocalEntry(selection)) navigation.navigate('WordDetail', { selection });
   });
 
-  const needsConnection = !isOnline && submittedSelection && !isOnPhone(submittedSelection);
+  const needsConnection = !isOnline && submittedSelection && !hasLocalEntry(submittedSelection);
   return {
     text: field.value,
     setText: (text) => {
@@ -71,8 +71,8 @@ export function useLookupForm(lang: Language): LookupForm {
     errorKey: needsConnection
       ? 'needsConnection'
       : (fieldState.error?.message as TermError | undefined),
-    submit: () => void submit(),
-    clear: () => {
+    submitTerm: () => void submitForm(),
+    clearTerm: () => {
       setSubmittedSelection(undefined);
       reset();
     },

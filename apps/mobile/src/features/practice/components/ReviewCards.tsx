@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, SwitchRow, Text } from '../../../components';
+import { Button, Screen, SwitchRow, Text, useProfileFlag } from '../../../components';
 import type { ReviewAnswer, SavedWord } from '../../../stores/savedWords';
 import { radius, shadows, spacing, useAppTheme } from '../../../theme';
-import { useIsReversed } from '../hooks/useIsReversed';
 import type { ReviewSession } from '../reviewSession';
 import { AnswerButtons, FOOTER_BUTTON_STYLE } from './AnswerButtons';
 import { CardBack, MeaningFront, WordFront } from './CardFaces';
@@ -39,7 +38,7 @@ type Props = {
 
 export function ReviewCards({ session, word, onAnswer, onUndo }: Props) {
   const { t } = useTranslation('practice');
-  const [isReversed = false, setIsReversed] = useIsReversed();
+  const [isReversed = false, setIsReversed] = useProfileFlag('isPracticeReversed');
   const [revealedWordId, setRevealedWordId] = useState<string>();
   const { words, answers, isScheduled } = session;
   const isRevealed = revealedWordId === word.id;

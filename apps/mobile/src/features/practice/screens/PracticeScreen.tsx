@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ErrorState, Screen, ScreenHeader, Spinner, StateView } from '../../../components';
+import {
+  Button,
+  ErrorState,
+  Screen,
+  ScreenHeader,
+  Spinner,
+  StateView,
+  useProfileFlag,
+} from '../../../components';
 import {
   loadSavedWords,
   useSavedWordsState,
@@ -11,7 +19,6 @@ import {
 } from '../../../stores/savedWords';
 import { ReviewCards } from '../components/ReviewCards';
 import { ReviewSummary } from '../components/ReviewSummary';
-import { useIsReversed } from '../hooks/useIsReversed';
 import { useRequestedWords } from '../hooks/useRequestedWords';
 import { useReviewSession } from '../hooks/useReviewSession';
 
@@ -58,7 +65,7 @@ export function PracticeScreen() {
   const { t } = useTranslation('practice');
   const words = useRequestedWords();
   // Showing a card before the direction is known could give its answer away.
-  const [isReversed] = useIsReversed();
+  const [isReversed] = useProfileFlag('isPracticeReversed');
   if (words?.length && isReversed !== undefined) return <Review initialWords={words} />;
   return (
     <Screen header={<ScreenHeader title={t('title')} backButton="close" />}>

@@ -52,7 +52,7 @@ describe('analyseScene', () => {
     expect(wasPhotoStored).toBe(true);
   });
 
-  test('sends the small copy and then discards it', async () => {
+  test('sends the small copy', async () => {
     const append = jest.spyOn(FormData.prototype, 'append');
     apiMock.onPost('/scenes/analyse').reply(201, buildScene());
 
@@ -60,6 +60,13 @@ describe('analyseScene', () => {
 
     const copy = expect.objectContaining({ uri: 'file:///cache/upload.jpg' });
     expect(append).toHaveBeenCalledWith('photo', copy);
+  });
+
+  test('discards the small copy', async () => {
+    apiMock.onPost('/scenes/analyse').reply(201, buildScene());
+
+    await runAnalysis();
+
     expect(ports.photos.discard.mock.calls).toEqual([['file:///cache/upload.jpg']]);
   });
 

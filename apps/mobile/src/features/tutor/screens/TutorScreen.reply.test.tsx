@@ -105,14 +105,22 @@ test('names the limit of a reply that is too long', async () => {
   expect(listPostedBodies(MESSAGES_PATH)).toEqual([]);
 });
 
-test('disables the field and links to Plans when no turns are left', async () => {
-  const usage = { ...buildAccount().usage, turns: 40 };
-  const { user, field, navigationActions } = await renderChat({ account: buildAccount({ usage }) });
+describe('with no turns left', () => {
+  const account = buildAccount({ usage: { ...buildAccount().usage, turns: 40 } });
 
-  await user.press(screen.getByRole('button', { name: 'See plans' }));
+  test('disables the field', async () => {
+    const { field } = await renderChat({ account });
 
-  expect(field).toBeDisabled();
-  expect(navigationActions).toMatchObject([{ name: 'Plans' }]);
+    expect(field).toBeDisabled();
+  });
+
+  test('links to Plans', async () => {
+    const { pressButton, navigationActions } = await renderChat({ account });
+
+    await pressButton('See plans');
+
+    expect(navigationActions).toMatchObject([{ name: 'Plans' }]);
+  });
 });
 
 test('disables the field of a read-only profile', async () => {

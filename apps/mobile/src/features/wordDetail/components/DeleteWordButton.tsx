@@ -7,7 +7,7 @@ import { useDeleteWord } from '../../../components/words';
 import { useActiveProfile } from '../../../stores/activeProfile';
 import type { SavedWord } from '../../../stores/savedWords';
 
-export function DeleteWordButton({ card }: { card: SavedWord }) {
+export function DeleteWordButton({ savedWord }: { savedWord: SavedWord }) {
   const { t } = useTranslation('wordDetail');
   const navigation = useNavigation();
   const deleteWord = useDeleteWord();
@@ -19,7 +19,7 @@ export function DeleteWordButton({ card }: { card: SavedWord }) {
       variant="dangerText"
       isCompact
       onPress={() => {
-        deleteWord(card);
+        deleteWord(savedWord);
         navigation.goBack();
       }}
       style={styles.button}

@@ -72,7 +72,7 @@ export function EntryFooter({ word, substitution, isCompact }: Props & { isCompa
                 label={t(MAIN_BUTTONS[mainAction.type].labelKey)}
                 icon={MAIN_BUTTONS[mainAction.type].icon}
                 isDisabled={isReadOnly}
-                onPress={mainAction.run}
+                onPress={mainAction.onPress}
               />
             ) : (
               <SavedStatus />

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, ReadOnlyBanner, Text, useAnnouncement } from '../../../components';
+import { Banner, ReadOnlyBanner, Text, useAnnouncement, useProfileFlag } from '../../../components';
 import { useWordImageSource, WordImage } from '../../../components/words';
 import type { WordSelection } from '../../../routes';
 import { radius } from '../../../theme';
 import type { DisplayedWord } from '../displayedWord';
-import { useSavedCard } from '../hooks/useSavedCard';
-import { useTranslateToggle } from '../hooks/useTranslateToggle';
+import { useSavedMatch } from '../hooks/useSavedMatch';
 import type { Substitution } from '../hooks/useWordDetail';
 import { ContextCard } from './ContextCard';
 import { DeleteWordButton } from './DeleteWordButton';
@@ -45,16 +44,16 @@ export function EntryContent({ word, selection, substitution, isCompact }: Props
   const { t } = useTranslation('wordDetail');
   const { entry, context } = word;
   const { term, correctedTerm, contextTranslation, explainLang } = entry;
-  const { card, isOtherMeaning } = useSavedCard(word);
-  const rememberedToggle = useTranslateToggle();
+  const { savedWord, isOtherMeaning } = useSavedMatch(word);
+  const rememberedToggle = useProfileFlag('isTranslationVisible');
   // With nothing to translate, the switch only reveals a note, which is not worth remembering.
   const transientToggle = useState(false);
-  const [isTranslated, setIsTranslated] =
+  const [isTranslated = false, setIsTranslated] =
     entry.lang === explainLang ? transientToggle : rememberedToggle;
   useAnnouncement(entry.explanation);
 
-  const ownCard = isOtherMeaning ? undefined : card;
-  const imageSection = ownCard && <ImageSection card={ownCard} />;
+  const exactMatch = isOtherMeaning ? undefined : savedWord;
+  const imageSection = exactMatch && <ImageSection savedWord={exactMatch} />;
   return (
     <>
       <EntryHeader word={word} />
@@ -69,7 +68,7 @@ export function EntryContent({ word, selection, substitution, isCompact }: Props
         />
       )}
       {!isCompact && imageSection}
-      {!ownCard?.imageId && <SceneCrop word={word} />}
+      {!exactMatch?.imageId && <SceneCrop word={word} />}
       <TranslationRow entry={entry} isOn={isTranslated} onChange={setIsTranslated} />
       <SpokenRow text={entry.explanation} language={explainLang}>
         <Text aria-live="polite" variant="explanation" language={explainLang}>
@@ -93,7 +92,7 @@ export function EntryContent({ word, selection, substitution, isCompact }: Props
       <ExampleList entry={entry} isTranslated={isTranslated} />
       {isCompact && imageSection}
       {isCompact && <SecondaryActions word={word} substitution={substitution} />}
-      {ownCard && <DeleteWordButton card={ownCard} />}
+      {exactMatch && <DeleteWordButton savedWord={exactMatch} />}
     </>
   );
 }

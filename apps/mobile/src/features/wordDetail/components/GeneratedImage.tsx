@@ -9,17 +9,17 @@ import { useFileUri } from '../../../ports';
 import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
 import { durations, radius, spacing, useAppTheme } from '../../../theme';
 
-export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: string }) {
+export function GeneratedImage({ savedWord, imageId }: { savedWord: SavedWord; imageId: string }) {
   const { t } = useTranslation('wordDetail');
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const store = useSavedWordsStore();
-  const uri = useFileUri(card.imagePath);
+  const uri = useFileUri(savedWord.imagePath);
 
   useEffect(() => {
     // Clearing the path of a missing file makes the app download it again.
-    if (uri === null) store.updateWord(card.id, { imagePath: null }).catch(showErrorSnackbar);
-  }, [card.id, store, uri]);
+    if (uri === null) store.updateWord(savedWord.id, { imagePath: null }).catch(showErrorSnackbar);
+  }, [savedWord.id, store, uri]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
@@ -27,7 +27,7 @@ export function GeneratedImage({ card, imageId }: { card: SavedWord; imageId: st
         <Image
           source={{ uri }}
           accessible
-          accessibilityLabel={t('image.label', { term: card.lemma })}
+          accessibilityLabel={t('image.label', { term: savedWord.lemma })}
           // A disk cache would keep a copy of a deleted word's image.
           cachePolicy="memory"
           transition={durations.medium}

@@ -12,15 +12,12 @@ import { GeneratedImage } from './GeneratedImage';
 
 function ImageFailure({ error }: { error: unknown }) {
   const { t } = useTranslation('wordDetail');
-  if (hasErrorCode(error, 'content_refused', 'word_unsuitable')) {
-    const message = t('image.notCounted');
-    return <Banner isAlert icon="image-outline" title={t('image.refused')} message={message} />;
+  const isRefused = hasErrorCode(error, 'content_refused', 'word_unsuitable');
+  if (!isRefused && !hasErrorCode(error, 'provider_error', 'not_found')) {
+    return <ErrorBanner error={error} />;
   }
-  if (hasErrorCode(error, 'provider_error', 'not_found')) {
-    const message = t('image.notCounted');
-    return <Banner isAlert icon="image-outline" title={t('image.failed')} message={message} />;
-  }
-  return <ErrorBanner error={error} />;
+  const title = t(isRefused ? 'image.refused' : 'image.failed');
+  return <Banner isAlert icon="image-outline" title={title} message={t('image.notCounted')} />;
 }
 
 function ImageProgress({ isStalled }: { isStalled: boolean }) {
@@ -38,15 +35,16 @@ function ImageProgress({ isStalled }: { isStalled: boolean }) {
 }
 
 /** A saved word's generated image, or its progress or failure. */
-export function ImageSection({ card }: { card: SavedWord }) {
-  const state = useImageRequestStates((states) => states[card.id]);
+export function ImageSection({ savedWord }: { savedWord: SavedWord }) {
+  const state = useImageRequestStates((states) => states[savedWord.id]);
   const isOnline = useIsOnline();
   const store = useSavedWordsStore();
-  useEffect(() => () => dismissImageFailure(store, card.id), [card.id, store]);
+  useEffect(() => () => dismissImageFailure(store, savedWord.id), [savedWord.id, store]);
 
-  if (card.imageId && card.imagePath) return <GeneratedImage card={card} imageId={card.imageId} />;
+  if (savedWord.imageId && savedWord.imagePath)
+    return <GeneratedImage savedWord={savedWord} imageId={savedWord.imageId} />;
   if (state?.status === 'failed') return <ImageFailure error={state.error} />;
-  if (!card.imageId) return null;
+  if (!savedWord.imageId) return null;
   return <ImageProgress isStalled={!isOnline || state?.status === 'downloadFailed'} />;
 }
 

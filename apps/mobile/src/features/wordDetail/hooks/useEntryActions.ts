@@ -6,10 +6,13 @@ import { useActiveProfile } from '../../../stores/activeProfile';
 import { useSavedWordsStore, type SavedWord } from '../../../stores/savedWords';
 import { correctSpelling, type DisplayedWord } from '../displayedWord';
 import { generateWordImage, useImageRequestStates } from '../images/imageRequests';
-import { useSavedCard } from './useSavedCard';
+import { useSavedMatch } from './useSavedMatch';
 import type { Substitution } from './useWordDetail';
 
-type MainAction = { type: 'save' | 'saveAnotherMeaning' | 'explainInSentence'; run: () => void };
+type MainAction = {
+  type: 'save' | 'saveAnotherMeaning' | 'explainInSentence';
+  onPress: () => void;
+};
 
 type EntryActions = {
   isSaved: boolean;
@@ -20,46 +23,47 @@ type EntryActions = {
   openPractice: () => void;
 };
 
-function useCanGenerateImage(card: SavedWord | undefined): boolean {
-  const state = useImageRequestStates((states) => card && states[card.id]);
+function useCanGenerateImage(savedWord: SavedWord | undefined): boolean {
+  const state = useImageRequestStates((states) => savedWord && states[savedWord.id]);
   if (state?.status === 'failed') return !hasErrorCode(state.error, 'content_refused');
-  return !card?.imageId;
+  return !savedWord?.imageId;
 }
 
 export function useEntryActions(word: DisplayedWord, substitution?: Substitution): EntryActions {
   const navigation = useNavigation();
   const profileId = useActiveProfile().id;
   const store = useSavedWordsStore();
-  const { card, isOtherMeaning } = useSavedCard(word);
-  const canGenerateImage = useCanGenerateImage(card);
+  const { savedWord, isOtherMeaning } = useSavedMatch(word);
+  const canGenerateImage = useCanGenerateImage(savedWord);
 
-  /** Save the word unless it is saved, then run `action` on its card. */
-  function runWithCard(action?: (savedCard: SavedWord) => unknown): void {
-    const savedCard = card ? Promise.resolve(card) : store.saveWord(correctSpelling(word));
-    savedCard.then(action).catch(showErrorSnackbar);
+  /** Save the word unless it is saved, then pass the saved word to `action`. */
+  function runAfterSaving(action?: (result: SavedWord) => unknown): void {
+    const saving = savedWord ? Promise.resolve(savedWord) : store.saveWord(correctSpelling(word));
+    saving.then(action).catch(showErrorSnackbar);
   }
 
   function getMainAction(): MainAction | null {
     if (substitution?.source === 'savedWord' && substitution.selection.context) {
-      return { type: 'explainInSentence', run: substitution.sendRequest };
+      return { type: 'explainInSentence', onPress: substitution.sendRequest };
     }
     if (isOtherMeaning) {
-      const run = () => store.saveAnotherMeaning(correctSpelling(word)).catch(showErrorSnackbar);
-      return { type: 'saveAnotherMeaning', run };
+      const onPress = () =>
+        store.saveAnotherMeaning(correctSpelling(word)).catch(showErrorSnackbar);
+      return { type: 'saveAnotherMeaning', onPress };
     }
-    return card ? null : { type: 'save', run: () => runWithCard() };
+    return savedWord ? null : { type: 'save', onPress: () => runAfterSaving() };
   }
 
   const mainAction = getMainAction();
-  // While the card's meaning may not be the one in this sentence, its image would mislead.
-  const isMeaningSettled = !mainAction || mainAction.type === 'save';
+  // While the saved meaning may not be the one in this sentence, its image would mislead.
+  const isMeaningConfirmed = !mainAction || mainAction.type === 'save';
   return {
-    isSaved: card !== undefined,
+    isSaved: savedWord !== undefined,
     mainAction,
     generateImage:
-      canGenerateImage && isMeaningSettled
-        ? () => runWithCard((savedCard) => generateWordImage(store, profileId, savedCard))
+      canGenerateImage && isMeaningConfirmed
+        ? () => runAfterSaving((result) => generateWordImage(store, profileId, result))
         : null,
-    openPractice: () => runWithCard(({ id }) => navigation.navigate('Practice', { wordId: id })),
+    openPractice: () => runAfterSaving(({ id }) => navigation.navigate('Practice', { wordId: id })),
   };
 }

@@ -18,7 +18,7 @@ import { trimContext } from '../../../text/truncation';
 import { convertLookupResult, convertSavedWord, type DisplayedWord } from '../displayedWord';
 import { createLookupRequest, getLookupQueryOptions, type LookupRequest } from '../lookupRequest';
 
-/** The displayed entry was not written for the selection, and stands in for the one that would be. */
+/** The displayed entry was written for another context, and replaces the selection's own. */
 export type Substitution = {
   source: 'savedWord' | 'offlineCache';
   selection: WordSelection;

@@ -9,9 +9,9 @@ import type { ProfileScope } from '../../../storage/keys';
 import type { SavedWordsStore } from '../../../stores/savedWords';
 import { setImageRequestState, useImageRequestStates } from './imageRequests';
 
-export const MAX_CONCURRENT_DOWNLOADS = 3;
-export const POLL_INTERVAL_MS = 1_500;
-export const RETRY_DELAY_MS = 30_000;
+const MAX_CONCURRENT_DOWNLOADS = 3;
+const POLL_INTERVAL_MS = 1_500;
+const RETRY_DELAY_MS = 30_000;
 
 type Dependencies = { store: SavedWordsStore; scope: ProfileScope; files: Files };
 

@@ -1,19 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock, listPostedBodies } from '../../../testing/apiMock';
+import { listPostedBodies } from '../../../testing/apiMock';
 import { buildProfile, buildWordEntry, PROFILE_ID } from '../../../testing/factories';
 import { createFakePorts } from '../../../testing/fakePorts';
 import { buildSelection, MENU_ITEM } from '../../../testing/lookups';
-import { renderScreen } from '../../../testing/renderScreen';
-import { WordDetailScreen } from './WordDetailScreen';
-
-async function renderEntry(entry = {}, options = {}) {
-  apiMock.onPost('/explain').reply(200, buildWordEntry(entry));
-  const params = { selection: buildSelection() };
-  const view = renderScreen(<WordDetailScreen />, { params, ...options });
-  await screen.findByRole('heading', { name: 'Examples' });
-  return view;
-}
+import { renderEntry } from '../testing/renderEntry';
 
 test.each([
   ['dictionary form', 'mijoter'],
@@ -30,26 +21,28 @@ test.each([
 });
 
 test('hides the pronunciation under age 14', async () => {
-  await renderEntry({}, { profile: buildProfile({ ageBand: 'child10_13' }) });
+  await renderEntry({ profile: buildProfile({ ageBand: 'child10_13' }) });
 
   expect(screen.queryByText('/mi.ʒɔ.te/')).toBeNull();
 });
 
 test('names the gender that the article hides', async () => {
-  await renderEntry({ lemma: 'étagère', article: 'l’', gender: 'feminine', partOfSpeech: 'noun' });
+  await renderEntry({
+    entry: { lemma: 'étagère', article: 'l’', gender: 'feminine', partOfSpeech: 'noun' },
+  });
 
   expect(screen.getByRole('heading', { name: 'l’étagère' })).toBeVisible();
   expect(screen.getByText('feminine')).toBeVisible();
 });
 
 test('says that a misspelling was corrected', async () => {
-  await renderEntry({ term: 'mijottée', correctedTerm: 'mijotée' });
+  await renderEntry({ entry: { term: 'mijottée', correctedTerm: 'mijotée' } });
 
   expect(screen.getByText('Showing “mijotée” instead of “mijottée”.')).toBeVisible();
 });
 
 test('Translate reveals the translations without a request', async () => {
-  const { user } = await renderEntry({ contextTranslation: 'Slow-cooked beef cheek' });
+  const { user } = await renderEntry({ entry: { contextTranslation: 'Slow-cooked beef cheek' } });
   expect(screen.queryByText('to simmer')).toBeNull();
 
   await user.press(screen.getByRole('switch', { name: 'Translate' }));
@@ -73,7 +66,7 @@ test('remembers Translate for the next word', async () => {
 test('Translate links to the profile when both languages are equal', async () => {
   const profile = buildProfile({ explainLang: 'fr' });
   const entry = { explainLang: 'fr', translation: null };
-  const { user, navigationActions } = await renderEntry(entry, { profile });
+  const { user, navigationActions } = await renderEntry({ entry, profile });
 
   await user.press(screen.getByRole('switch', { name: 'Translate' }));
   await user.press(screen.getByRole('button', { name: 'Change explanation language' }));
@@ -86,7 +79,7 @@ test('Translate links to the profile when both languages are equal', async () =>
 
 test('Translate drops that link once the profile has another explanation language', async () => {
   const profile = buildProfile({ explainLang: 'tr' });
-  const { user } = await renderEntry({ explainLang: 'fr', translation: null }, { profile });
+  const { user } = await renderEntry({ entry: { explainLang: 'fr', translation: null }, profile });
 
   await user.press(screen.getByRole('switch', { name: 'Translate' }));
 
@@ -108,7 +101,7 @@ test.each([
 
 test('says that the phone has no voice for the language', async () => {
   const ports = createFakePorts({ speech: { speak: async () => 'noVoice' } });
-  const { user } = await renderEntry({}, { ports });
+  const { user } = await renderEntry({ ports });
 
   await user.press(screen.getByRole('button', { name: 'Listen: mijoter' }));
 

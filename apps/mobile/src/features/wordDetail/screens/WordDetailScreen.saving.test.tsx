@@ -1,25 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock, listPostedBodies } from '../../../testing/apiMock';
+import { listPostedBodies } from '../../../testing/apiMock';
 import { buildProfile, buildWordEntry, PROFILE_SCOPE } from '../../../testing/factories';
 import { buildSelection, buildTypedSelection, MENU_ITEM } from '../../../testing/lookups';
-import { renderScreen } from '../../../testing/renderScreen';
 import { readWordRecords, storeSavedWords } from '../../../testing/words';
-import { WordDetailScreen } from './WordDetailScreen';
+import { renderEntry } from '../testing/renderEntry';
 
 const OTHER_MEANING = {
   context: 'Une vengeance mijotée',
   sourceType: 'scan',
   explanation: 'To plan something in secret.',
 };
-
-async function renderEntry({ entry = {}, selection = buildSelection(), ...options } = {}) {
-  apiMock.onPost('/explain').reply(200, buildWordEntry(entry));
-  const view = renderScreen(<WordDetailScreen />, { params: { selection }, ...options });
-  await screen.findByRole('heading', { name: 'Examples' });
-  return view;
-}
 
 async function readSavedWords() {
   return (await readWordRecords()).map(({ word }) => word);
@@ -104,7 +96,7 @@ test('heads a word saved from another sentence, shows that one and spends nothin
   expect(listPostedBodies('/explain')).toEqual([]);
 });
 
-test('"Explain in this sentence" leads to a second card for the other meaning', async () => {
+test('"Explain in this sentence" leads to a second saved word for the other meaning', async () => {
   await storeSavedWords(PROFILE_SCOPE, [OTHER_MEANING]);
   const { user } = await renderEntry();
 
