@@ -85,7 +85,8 @@ test('replaces the streamed text with the validated explanation', async () => {
 });
 
 test('offers "Look up later" after five seconds', async () => {
-  jest.useFakeTimers();
+  // StatusBar keeps its last immediate, and clearing a fake one later stalls Node's own queue.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearImmediate'] });
   holdPostResponse('/explain');
   renderSelection();
   await waitForRequest();
