@@ -1,4 +1,5 @@
-import { API_URL, expect, test } from '../support';
+import { API_URL, createAccount, expect, test } from '../support';
+import { openScene } from '../support/scenes';
 import {
   buildReplyWithAllWords,
   getReplyField,
@@ -39,7 +40,7 @@ test('acceptance check 10: a reopened scene continues its conversation', async (
   await expect(getScoreCards(page, t)).toHaveCount(1);
 
   await app.restart();
-  await openChat(page, t, scenes[0]);
+  await openScene(page, t, scenes[0]);
   await expect(page.getByText(REPLY)).toBeVisible();
   await sendReply(page, t, 'Mets la plante sur l’étagère.');
 
@@ -117,7 +118,8 @@ test('the last message stays in view when the list gets shorter', async ({ app, 
 });
 
 test('a conversation of 500 messages opens at its end', async ({ app, page, t }) => {
-  const { api, scenes } = await app.open({ scenes: ['desk'] });
+  const account = await createAccount({ scenes: ['desk'] });
+  const { api, scenes } = account;
   const { userMessage, tutorMessage } = await api.sendReply(scenes[0], REPLY);
   const messages = Array.from({ length: 500 }, (_, index) => ({
     ...(index % 2 === 0 ? userMessage : tutorMessage),
@@ -131,9 +133,9 @@ test('a conversation of 500 messages opens at its end', async ({ app, page, t })
     messages,
   };
   await page.route(`${API_URL}/conversations/*`, (route) => route.fulfill({ json }));
-  await app.restart();
+  await app.openAccount(account);
 
-  await openChat(page, t, scenes[0]);
+  await openScene(page, t, scenes[0]);
 
   await expect(page.getByText('Message 500.')).toBeInViewport();
   expect(await getScoreCards(page, t).count()).toBeLessThan(20);

@@ -64,6 +64,7 @@ test('the list with scenes', async ({ app, page, t, network, captureScreen }) =>
   await captureScreen('scene-list');
 
   await page.getByRole('button', { name: cafe.title }).first().click();
+  await page.getByRole('button', { name: t('actions.back') }).click();
   await captureScreen('scene-with-conversation');
   await page.getByRole('button', { name: t('actions.back') }).click();
   await page.getByRole('button', { name: park.title }).click();

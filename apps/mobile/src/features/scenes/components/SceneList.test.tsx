@@ -42,6 +42,16 @@ test('a row opens its scene', async () => {
   expect(navigationActions).toMatchObject([{ name: 'Scene', params: { sceneId: SCENE_ID } }]);
 });
 
+test('a row resumes a conversation in progress above its scene', async () => {
+  const conversations = [{ ...buildScene().conversations[0], turnCount: 1 }];
+  mockScenes([buildScene({ conversations })]);
+  const { user, navigationActions } = renderScreen(<SceneList />);
+
+  await user.press(await screen.findByRole('button', { name: /Au bureau/ }));
+
+  expect(navigationActions).toMatchObject([{ name: 'Scene' }, { name: 'Tutor' }]);
+});
+
 test('shows a spinner while the scenes load', async () => {
   apiMock.onGet('/scenes').reply(() => new Promise(() => undefined));
 

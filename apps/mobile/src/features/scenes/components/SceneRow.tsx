@@ -8,6 +8,7 @@ import { SceneThumbnail } from '../../../components/scenes';
 import { formatPastDay } from '../../../i18n';
 import { useScenePhotoUri } from '../../../stores/scenePhotos';
 import { radius, spacing } from '../../../theme';
+import { hasReplies } from '../hasReplies';
 
 const THUMBNAIL_SIZE = 92;
 
@@ -15,8 +16,15 @@ export function SceneRow({ scene }: { scene: Scene }) {
   const { t } = useTranslation('scenes');
   const navigation = useNavigation();
   const isPhotoMissing = useScenePhotoUri(scene.id) === null;
+
+  function openScene(): void {
+    navigation.navigate('Scene', { sceneId: scene.id });
+    // A conversation in progress resumes above its scene, which Back reveals.
+    if (hasReplies(scene)) navigation.navigate('Tutor', { sceneId: scene.id });
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('Scene', { sceneId: scene.id })} style={styles.row}>
+    <Card onPress={openScene} style={styles.row}>
       <SceneThumbnail sceneId={scene.id} size={THUMBNAIL_SIZE} />
       <View style={styles.labels}>
         <View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Scene } from '../../../api/types';
 import { Icon, ReadOnlyBanner, Text, Touchable, useAnnouncement } from '../../../components';
 import { radius, spacing, useAppTheme } from '../../../theme';
+import { hasReplies } from '../hasReplies';
 
 type Props = { scene: Scene; isRemoving: boolean; onOpenTutor: () => void };
 
@@ -11,7 +12,6 @@ type Props = { scene: Scene; isRemoving: boolean; onOpenTutor: () => void };
 export function SceneSummary({ scene, isRemoving, onOpenTutor }: Props) {
   const { t } = useTranslation('scenes');
   const { colors } = useAppTheme();
-  const hasReplied = scene.conversations.some(({ turnCount }) => turnCount > 0);
   const wordCount = t('wordCount', { count: scene.objects.length });
   useAnnouncement(isRemoving ? t('remove.hint') : null);
 
@@ -33,7 +33,7 @@ export function SceneSummary({ scene, isRemoving, onOpenTutor }: Props) {
         </View>
       </View>
       <ReadOnlyBanner />
-      {hasReplied && !isRemoving && (
+      {hasReplies(scene) && !isRemoving && (
         <Touchable
           onPress={onOpenTutor}
           style={[styles.resume, { backgroundColor: colors.primaryContainer }]}
